@@ -10,6 +10,7 @@ export const tones = {
   wrong: { color: '#C22B3A', tint: '#FDECEE' },
   wrongForm: { color: '#8A5300', tint: '#FFF4DC' },
   streak: { color: '#B84A00', tint: '#FFEFE2' },
+  reward: { color: '#8A5300', tint: '#FFF4DC' },
   neutral: { color: '#5C6673', tint: '#EBEFF5' },
 };
 
@@ -24,4 +25,8 @@ export const colors = {
   keypad: '#EBEFF5',
   functionKey: '#DCE5F4',
   star: '#F5A800',
+  track: '#E6EAF0',
+  primarySoft: '#9DC1F1',
+  overlayLight: 'rgba(255, 255, 255, 0.18)',
+  transparent: 'transparent',
 };

@@ -7,7 +7,7 @@ const theme = {
   fonts,
   typography,
   mathSizes,
-  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
+  spacing: { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radii: { key: 8, card: 12, sheet: 20, pill: 999 },
   sizes: { button: 52, touchTarget: 44, maxContentWidth: 600 },
   durations: { short: 150, medium: 250 },

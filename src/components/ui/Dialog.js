@@ -1,0 +1,51 @@
+import styled from 'styled-components/native';
+
+import AppModal from './AppModal';
+import AppText from './AppText';
+import Button from './Button';
+import Column from './Column';
+import IconCircle from './IconCircle';
+import ScrollContent from './ScrollContent';
+
+const Panel = styled.View`
+  flex-shrink: 1;
+  width: 100%;
+  max-width: 360px;
+  padding: ${({ theme }) => `${theme.spacing.lg}px ${theme.spacing.xs}px ${theme.spacing.xs}px`};
+  border-radius: ${({ theme }) => theme.radii.sheet}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+export default function Dialog({
+  isVisible,
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  tone = 'primary',
+  onConfirm,
+  onCancel,
+}) {
+  return (
+    <AppModal isVisible={isVisible} placement="center" onClose={onCancel}>
+      <Panel aria-modal onAccessibilityEscape={onCancel}>
+        <ScrollContent alwaysBounceVertical={false}>
+          <Column $gap="sm" $align="center">
+            {icon && <IconCircle icon={icon} tone={tone} size={56} />}
+            <AppText role="heading" variant="title" align="center">
+              {title}
+            </AppText>
+            <AppText color="textMuted" align="center">
+              {message}
+            </AppText>
+          </Column>
+          <Column $gap="sm">
+            <Button title={confirmLabel} tone={tone} onPress={onConfirm} />
+            <Button title={cancelLabel} variant="outline" tone="neutral" onPress={onCancel} />
+          </Column>
+        </ScrollContent>
+      </Panel>
+    </AppModal>
+  );
+}
