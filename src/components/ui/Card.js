@@ -1,4 +1,4 @@
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
 import Touchable from './Touchable';
 
@@ -6,10 +6,11 @@ const Surface = styled.View`
   padding: ${({ theme }) => theme.spacing.lg}px;
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ theme }) => theme.colors.surface};
-  box-shadow: ${({ theme }) => theme.shadows.card};
 `;
 
 /** With onPress the whole card is a button, and label is required. */
-export default function Card(props) {
-  return <Surface as={props.onPress && Touchable} {...props} />;
+export default function Card({ style, ...props }) {
+  const { shadows } = useTheme();
+  // styled-components converts box-shadow to the iOS-only shadow props; the boxShadow style also draws on Android.
+  return <Surface as={props.onPress && Touchable} style={[{ boxShadow: shadows.card }, style]} {...props} />;
 }
