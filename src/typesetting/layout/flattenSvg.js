@@ -1,0 +1,100 @@
+import { getHorizontalExtent, placeOutline } from './outlines';
+
+export const UNITS_PER_EM = 1000;
+export const DEFAULT_ROLE = 'base';
+
+const TRANSFORM_PATTERN = /^(?:translate\(([-\d.]+)[ ,]+([-\d.]+)\))? ?(?:scale\(([\d.]+)\))?$/;
+const TABLE_RULE_THICKNESS = 45;
+
+/** Applies an element's transform attribute. MathJax's y points up; the y of a transform points down. */
+function applyTransform(transform, attribute) {
+  if (!attribute) return transform;
+  const match = TRANSFORM_PATTERN.exec(attribute);
+  if (!match) throw new Error(`Unsupported SVG transform "${attribute}"`);
+  return {
+    x: transform.x + transform.scale * (match[1] ?? 0),
+    y: transform.y - transform.scale * (match[2] ?? 0),
+    scale: transform.scale * (match[3] ?? 1),
+  };
+}
+
+/** The contour runs counterclockwise like the font's, so that an overlap with a glyph is filled rather than cancelled. */
+function drawRectangle({ x, y, scale }, left, bottom, width, height) {
+  const [scaledWidth, scaledHeight] = [Math.round(width * scale), Math.round(height * scale)];
+  const corner = `${Math.round(x + left * scale)} ${Math.round(y - bottom * scale)}`;
+  return `M${corner}h${scaledWidth}v${-scaledHeight}h${-scaledWidth}z`;
+}
+
+function drawRect({ attributes }, transform) {
+  const [x, y, width, height] = ['x', 'y', 'width', 'height'].map((name) => Number(attributes[name] ?? 0));
+  if (attributes.fill !== 'none') return drawRectangle(transform, x, y, width, height);
+  const thickness = Number(attributes['stroke-width']);
+  return [
+    drawSegment(transform, [x, y, x + width, y], thickness),
+    drawSegment(transform, [x, y + height, x + width, y + height], thickness),
+    drawSegment(transform, [x, y, x, y + height], thickness),
+    drawSegment(transform, [x + width, y, x + width, y + height], thickness),
+  ].join('');
+}
+
+/** Draws a horizontal or vertical stroke with square caps. */
+function drawSegment(transform, [x1, y1, x2, y2], thickness) {
+  if (x1 !== x2 && y1 !== y2) throw new Error('Unsupported diagonal SVG line');
+  const [left, bottom] = [Math.min(x1, x2) - thickness / 2, Math.min(y1, y2) - thickness / 2];
+  return drawRectangle(transform, left, bottom, Math.abs(x2 - x1) + thickness, Math.abs(y2 - y1) + thickness);
+}
+
+function drawLine({ attributes }, transform) {
+  const coordinates = ['x1', 'y1', 'x2', 'y2'].map((name) => Number(attributes[name]));
+  return drawSegment(transform, coordinates, Number(attributes['stroke-width'] ?? TABLE_RULE_THICKNESS));
+}
+
+/** The straight part of a tall bracket arrives as a stretched glyph, clipped by a nested svg element. */
+function drawExtender({ attributes, children: [glyph] }, transform) {
+  if (!glyph.attributes.transform.startsWith('scale(1,')) throw new Error('Unsupported horizontal SVG extender');
+  const [left, right] = getHorizontalExtent(glyph.attributes.d);
+  const [x, y, height] = ['x', 'y', 'height'].map((name) => Number(attributes[name]));
+  return drawRectangle(transform, x + left, y, right - left, height);
+}
+
+function drawShape(element, transform) {
+  switch (element.kind) {
+    case 'path':
+      return element.attributes.d ? placeOutline(element.attributes.d, transform) : '';
+    case 'rect':
+      return drawRect(element, transform);
+    case 'line':
+      return drawLine(element, transform);
+    case 'svg':
+      return drawExtender(element, transform);
+    case 'text':
+      throw new Error(`The math font has no glyph for "${element.children[0].value}"`);
+    default:
+      throw new Error(`Unsupported SVG element <${element.kind}>`);
+  }
+}
+
+function createBox({ x, y, scale }, { w, h, d }) {
+  return { x: x / UNITS_PER_EM, y: y / UNITS_PER_EM, width: w * scale, ascent: h * scale, depth: d * scale, scale };
+}
+
+/** Flattens the output of renderSvg to one path per role and a box per id. Throws on an unsupported element. */
+export function flattenSvg(rootElement, marks) {
+  const shapesByRole = { [DEFAULT_ROLE]: [] };
+  const boxes = {};
+
+  function visitElement(element, parentTransform, parentRole) {
+    const transform = applyTransform(parentTransform, element.attributes.transform);
+    if (element.kind !== 'g') {
+      (shapesByRole[parentRole] ??= []).push(drawShape(element, transform));
+      return;
+    }
+    const mark = marks.get(element);
+    if (mark?.id !== undefined) boxes[mark.id] = createBox(transform, mark.size);
+    for (const child of element.children) visitElement(child, transform, mark?.role ?? parentRole);
+  }
+
+  visitElement(rootElement, { x: 0, y: 0, scale: 1 }, DEFAULT_ROLE);
+  const paths = Object.entries(shapesByRole).map(([role, shapes]) => ({ role, d: shapes.join('') }));
+  return { paths: paths.filter(({ d }) => d !== ''), boxes };
+}
