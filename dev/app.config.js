@@ -1,0 +1,10 @@
+const { name, version, orientation, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+  name: `${name} sample`,
+  slug: 'equis-sample',
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+};

@@ -1,0 +1,27 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+/** Exports the web build of the Expo project in projectDirectory and serves it on loopback. Returns { url, close }. */
+export async function serveWebBuild(projectDirectory) {
+  const outputDirectory = path.resolve(projectDirectory, 'dist', `web-${process.pid}`);
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'export', projectDirectory, '--platform', 'web', '--output-dir', outputDirectory],
+    { env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1' }, stdio: ['ignore', 'ignore', 'inherit'] },
+  );
+
+  const server = createServer(sirv(outputDirectory, { dotfiles: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close() {
+      server.close();
+      rmSync(outputDirectory, { recursive: true });
+    },
+  };
+}
