@@ -4,6 +4,7 @@ import AppModal from './AppModal';
 import AppText from './AppText';
 import Button from './Button';
 import Column from './Column';
+import Heading from './Heading';
 import IconCircle from './IconCircle';
 import ScrollContent from './ScrollContent';
 
@@ -33,9 +34,9 @@ export default function Dialog({
         <ScrollContent alwaysBounceVertical={false}>
           <Column $gap="sm" $align="center">
             {icon && <IconCircle icon={icon} tone={tone} size={56} />}
-            <AppText role="heading" variant="title" align="center">
+            <Heading variant="title" align="center">
               {title}
-            </AppText>
+            </Heading>
             <AppText color="textMuted" align="center">
               {message}
             </AppText>

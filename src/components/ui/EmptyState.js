@@ -1,6 +1,7 @@
 import styled from 'styled-components/native';
 
 import AppText from './AppText';
+import Heading from './Heading';
 import IconCircle from './IconCircle';
 
 const Container = styled.View`
@@ -16,9 +17,9 @@ export default function EmptyState({ icon, tone, title, message, children }) {
   return (
     <Container>
       <IconCircle icon={icon} tone={tone} size={80} />
-      <AppText role="heading" variant="title" align="center">
+      <Heading variant="title" align="center">
         {title}
-      </AppText>
+      </Heading>
       <AppText color="textMuted" align="center">
         {message}
       </AppText>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import AppText from './AppText';
+import Heading from './Heading';
 import IconButton from './IconButton';
 
 const Bar = styled.View`
@@ -12,7 +12,7 @@ const Bar = styled.View`
 `;
 
 // The right margin balances the back button, so that the title is centered on the screen.
-const Title = styled(AppText)`
+const Title = styled(Heading)`
   flex: 1;
   margin-right: ${({ theme }) => theme.sizes.touchTarget}px;
 `;
@@ -24,9 +24,7 @@ export default function ScreenHeader({ title }) {
   return (
     <Bar>
       <IconButton icon="arrow-back" color="text" label={t('back')} onPress={() => navigation.goBack()} />
-      <Title role="heading" variant="heading" align="center">
-        {title}
-      </Title>
+      <Title align="center">{title}</Title>
     </Bar>
   );
 }

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import AppModal from './AppModal';
-import AppText from './AppText';
+import Heading from './Heading';
 import IconButton from './IconButton';
 import Row from './Row';
 import ScrollContent from './ScrollContent';
@@ -35,9 +35,7 @@ export default function Sheet({ isVisible, title, onClose, footer, children }) {
     <AppModal isVisible={isVisible} placement="bottom" onClose={onClose}>
       <Panel aria-modal onAccessibilityEscape={onClose} $bottomInset={insets.bottom}>
         <Header>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
+          <Heading variant="title">{title}</Heading>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         </Header>
         <ScrollContent alwaysBounceVertical={false}>{children}</ScrollContent>
