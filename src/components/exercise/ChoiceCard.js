@@ -1,12 +1,31 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
 
-import Touchable from '../ui/Touchable';
+import { Column, Icon, Touchable } from '../ui';
 
-const STATUS_TONES = { selected: 'primary', correct: 'correct', wrong: 'wrong' };
+export const STATUS_TONES = { selected: 'primary', correct: 'correct', wrong: 'wrong' };
 const RESULT_ICONS = { correct: 'checkmark-circle', wrong: 'close-circle' };
 const ICON_SIZE = 22;
+
+// The padding gives back what a thicker border takes, so that a selection moves nothing.
+const Container = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ theme }) => theme.spacing.md}px;
+  min-height: ${({ $isTile }) => ($isTile ? 84 : 56)}px;
+  padding: ${({ theme, $borderWidth }) => theme.spacing.md - $borderWidth}px;
+  border-radius: ${({ theme }) => theme.radii.card}px;
+  border-width: ${({ $borderWidth }) => $borderWidth}px;
+  border-color: ${({ theme, $tone }) => $tone?.color ?? theme.colors.border};
+  background-color: ${({ theme, $tone }) => $tone?.tint ?? theme.colors.surface};
+  ${({ $isTile }) => $isTile && 'flex: 1;'}
+`;
+
+// The slot keeps its width while empty, so that math does not wrap again when an icon appears.
+const IconSlot = styled.View`
+  width: ${ICON_SIZE}px;
+  ${({ $isTile }) => $isTile && 'position: absolute; top: 4px; right: 4px;'}
+`;
 
 /** Returns a ChoiceCard's status. correctIndex is undefined until the result is shown. */
 export function getChoiceStatus(index, selectedIndex, correctIndex) {
@@ -17,52 +36,31 @@ export function getChoiceStatus(index, selectedIndex, correctIndex) {
 
 /**
  * A card that the learner picks: an option, a step or a truth value. status is idle, selected,
- * correct or wrong. A tile is a tall card with centered content and its icon in a corner.
+ * correct or wrong. icon replaces the result's icon. A tile is tall and has its icon in a corner.
  */
-export default function ChoiceCard({ label, status, icon, isTile = false, children, ...touchableProps }) {
+export default function ChoiceCard({ label, status, icon, leading, isTile = false, children, ...touchableProps }) {
   const { t } = useTranslation('exercise');
-  const theme = useTheme();
-  const tone = theme.tones[STATUS_TONES[status]];
-  const resultIcon = RESULT_ICONS[status];
-  const iconName = resultIcon ?? icon;
+  const { tones } = useTheme();
+  const toneName = STATUS_TONES[status];
+  const iconName = icon ?? RESULT_ICONS[status];
 
   return (
     <Container
-      accessibilityRole="radio"
-      accessibilityLabel={resultIcon ? t(`choice.${status}`, { label }) : label}
+      role="radio"
+      label={status in RESULT_ICONS ? t(`choice.${status}`, { label }) : label}
       aria-checked={status === 'selected'}
-      $tone={tone}
+      $tone={tones[toneName]}
+      $borderWidth={toneName ? 2 : 1}
       $isTile={isTile}
       {...touchableProps}
     >
-      <Content>{children}</Content>
-      {/* The slot is always present, so that math does not wrap again when an icon appears. */}
+      {leading}
+      <Column $fill $gap="xs">
+        {children}
+      </Column>
       <IconSlot $isTile={isTile}>
-        {iconName && <Ionicons name={iconName} size={ICON_SIZE} color={tone?.color ?? theme.colors.textMuted} />}
+        {iconName && <Icon name={iconName} size={ICON_SIZE} color={toneName ?? 'textMuted'} />}
       </IconSlot>
     </Container>
   );
 }
-
-const Container = styled(Touchable)(({ theme, $tone, $isTile }) => {
-  const borderWidth = $tone ? 2 : 1;
-  return {
-    flex: $isTile ? 1 : undefined,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.sm,
-    minHeight: $isTile ? 84 : 56,
-    paddingVertical: theme.spacing.md - borderWidth,
-    paddingHorizontal: theme.spacing.lg - borderWidth,
-    borderRadius: theme.radii.card,
-    borderWidth,
-    borderColor: $tone?.color ?? theme.colors.border,
-    backgroundColor: $tone?.tint ?? theme.colors.surface,
-  };
-});
-
-const Content = styled.View({ flex: 1 });
-
-const IconSlot = styled.View(({ theme, $isTile }) =>
-  $isTile ? { position: 'absolute', top: theme.spacing.xs, right: theme.spacing.xs } : { width: ICON_SIZE },
-);

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Dialog from '../ui/Dialog';
+import { Dialog } from '../ui';
 
 /**
  * While isEnabled, asks before the screen is removed: by goBack, Android's back button or the iOS
@@ -28,6 +28,7 @@ export default function LeaveConfirmation({ isEnabled, onPrompt, ...dialogProps 
   return (
     <Dialog
       isVisible={pendingAction !== null}
+      icon="exit-outline"
       title={t('leave.title')}
       message={t('leave.message')}
       confirmLabel={t('leave.confirm')}

@@ -1,36 +1,44 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { translateMessage } from '../../locales';
 import { speakMath, speakText } from '../../typesetting';
-import MathText from '../math/MathText';
-import MathView from '../math/MathView';
+import { MathText, MathView } from '../math';
+import { Column, Row } from '../ui';
 import ChoiceCard, { getChoiceStatus } from './ChoiceCard';
 
-/** The longest MathString, without spaces, that fits half of a 320-point screen. */
+/** The longest MathString, without spaces, that fits half of a 320-point screen at the default text size. */
 const MAX_TILE_LENGTH = 8;
 const GRID_ROWS = [
   [0, 1],
   [2, 3],
 ];
 
+const GridRow = styled(Row)`
+  align-items: stretch;
+`;
+
 const isMathString = (option) => typeof option === 'string';
-const isShortMath = (option) => isMathString(option) && option.replace(/ /g, '').length <= MAX_TILE_LENGTH;
 
 /**
  * Four options (MathStrings or Messages) as a list, or as a 2 by 2 grid when all are short.
- * Passing correctIndex shows the result and ends the selection.
+ * Passing correctIndex shows the result and ends the selection. selectedRef receives the selected card.
  */
-export default function OptionList({ options, selectedIndex, correctIndex, onSelect }) {
+export default function OptionList({ options, selectedIndex, correctIndex, selectedRef, onSelect }) {
   const { t } = useTranslation();
-  const theme = useTheme();
-  const isGrid = options.every(isShortMath);
+  const { mathSizes } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isGrid = options.every(
+    (option) => isMathString(option) && option.replace(/ /g, '').length * fontScale <= MAX_TILE_LENGTH,
+  );
 
   function renderOption(index) {
     const option = options[index];
     return (
       <ChoiceCard
         key={index}
+        ref={index === selectedIndex ? selectedRef : undefined}
         label={isMathString(option) ? speakMath(option, t) : speakText(translateMessage(t, option), t)}
         status={getChoiceStatus(index, selectedIndex, correctIndex)}
         isTile={isGrid}
@@ -40,25 +48,21 @@ export default function OptionList({ options, selectedIndex, correctIndex, onSel
         {isMathString(option) ? (
           <MathView
             math={option}
-            size={isGrid ? theme.mathSizes.answer : theme.mathSizes.step}
+            size={isGrid ? mathSizes.answer : mathSizes.step}
             align={isGrid ? 'center' : 'left'}
           />
         ) : (
-          <MathText message={option} variant="body" />
+          <MathText message={option} />
         )}
       </ChoiceCard>
     );
   }
 
   return (
-    <List accessibilityRole="radiogroup">
+    <Column role="radiogroup" $gap="sm">
       {isGrid
-        ? GRID_ROWS.map((indices) => <Row key={indices[0]}>{indices.map(renderOption)}</Row>)
+        ? GRID_ROWS.map((indices) => <GridRow key={indices[0]}>{indices.map(renderOption)}</GridRow>)
         : options.map((option, index) => renderOption(index))}
-    </List>
+    </Column>
   );
 }
-
-const List = styled.View(({ theme }) => ({ gap: theme.spacing.sm }));
-
-const Row = styled.View(({ theme }) => ({ flexDirection: 'row', gap: theme.spacing.sm }));

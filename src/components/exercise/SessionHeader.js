@@ -1,53 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import AppText from '../ui/AppText';
-import IconButton from '../ui/IconButton';
+import { AppText, IconButton, Row } from '../ui';
 import ProgressSegment from './ProgressSegment';
 
+const Bar = styled(Row)`
+  padding-left: ${({ theme }) => theme.spacing.xs}px;
+  padding-right: ${({ theme, $hasAction }) => ($hasAction ? theme.spacing.xs : theme.spacing.lg)}px;
+`;
+
+const FillingRow = styled(Row)`
+  flex: 1;
+`;
+
 /**
- * The close button, one segment per item and the count. results holds the result (correct, wrong or
- * wrongForm) of each ended item; an item up to itemIndex that has no result is blue.
+ * The close button, one segment per item, the count and an optional action. tones holds the tone
+ * of each ended item's result; an item up to itemIndex that has none is blue.
  */
-export default function SessionHeader({ itemIndex, itemCount, results = [], closeLabel, onClose }) {
+export default function SessionHeader({ itemIndex, itemCount, tones = [], closeLabel, action, onClose }) {
   const { t } = useTranslation('exercise');
   const number = itemIndex + 1;
-  const tones = Array.from({ length: itemCount }, (_, index) =>
-    index <= itemIndex ? (results[index] ?? 'primary') : undefined,
+  const segmentTones = Array.from({ length: itemCount }, (_, index) =>
+    index <= itemIndex ? (tones[index] ?? 'primary') : undefined,
   );
 
   return (
-    <Row>
+    <Bar $gap="xs" $hasAction={Boolean(action)}>
       <IconButton icon="close" label={closeLabel ?? t('header.close')} onPress={onClose} />
-      <Progress
-        accessible
-        accessibilityRole="progressbar"
-        accessibilityLabel={t('header.progress', { number, itemCount })}
-      >
-        <Segments>
-          {tones.map((tone, index) => (
+      <FillingRow accessible role="progressbar" aria-label={t('header.progress', { number, itemCount })} $gap="md">
+        <FillingRow $gap="xs">
+          {segmentTones.map((tone, index) => (
             <ProgressSegment key={index} tone={tone} />
           ))}
-        </Segments>
+        </FillingRow>
         <AppText variant="label" maxFontSizeMultiplier={1.5}>{`${number}/${itemCount}`}</AppText>
-      </Progress>
-    </Row>
+      </FillingRow>
+      {action}
+    </Bar>
   );
 }
-
-const Row = styled.View(({ theme }) => ({
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: theme.spacing.xs,
-  paddingLeft: theme.spacing.xs,
-  paddingRight: theme.spacing.lg,
-}));
-
-const Progress = styled.View(({ theme }) => ({
-  flex: 1,
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: theme.spacing.md,
-}));
-
-const Segments = styled.View({ flex: 1, flexDirection: 'row', gap: 3 });

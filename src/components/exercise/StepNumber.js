@@ -1,8 +1,17 @@
 import styled from 'styled-components/native';
 
-import AppText from '../ui/AppText';
+import { AppText } from '../ui';
 
 const DIAMETER = 26;
+
+const Circle = styled.View`
+  align-items: center;
+  justify-content: center;
+  width: ${DIAMETER}px;
+  height: ${DIAMETER}px;
+  border-radius: ${DIAMETER / 2}px;
+  background-color: ${({ theme, $tone, $isFilled }) => theme.tones[$tone][$isFilled ? 'color' : 'tint']};
+`;
 
 /** A step's number in a circle of the tone's tint, or of its color when isFilled. */
 export default function StepNumber({ number, tone = 'primary', isFilled = false }) {
@@ -14,12 +23,3 @@ export default function StepNumber({ number, tone = 'primary', isFilled = false 
     </Circle>
   );
 }
-
-const Circle = styled.View(({ theme, $tone, $isFilled }) => ({
-  width: DIAMETER,
-  height: DIAMETER,
-  borderRadius: DIAMETER / 2,
-  alignItems: 'center',
-  justifyContent: 'center',
-  backgroundColor: $isFilled ? theme.tones[$tone].color : theme.tones[$tone].tint,
-}));

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { getSubtopic } from '../../content';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
+import { MathText } from '../math';
+import { Column, IconButton, Pill, Row } from '../ui';
+import DifficultyBars from './DifficultyBars';
+import SessionHeader from './SessionHeader';
+
+const SubtopicRow = styled(Row)`
+  padding: ${({ theme, $isShort }) => `0px ${theme.spacing.lg}px ${$isShort ? theme.spacing.xs : 0}px`};
+`;
+
+/** The session's progress above the item's subtopic, difficulty and Rule button. */
+export default function ExerciseHeader({ item, onOpenRule, ...sessionHeaderProps }) {
+  const { t } = useTranslation('exercise');
+  const isShortScreen = useIsShortScreen();
+  const ruleProps = { icon: 'bulb-outline', label: t('header.rule'), onPress: onOpenRule };
+
+  return (
+    <>
+      <SessionHeader {...sessionHeaderProps} action={isShortScreen && <IconButton color="primary" {...ruleProps} />} />
+      <SubtopicRow $gap="md" $isShort={isShortScreen}>
+        <Column $fill>
+          <MathText variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {t(getSubtopic(item.subtopicId).nameKey)}
+          </MathText>
+        </Column>
+        <DifficultyBars difficulty={item.difficulty} />
+        {!isShortScreen && <Pill {...ruleProps} />}
+      </SubtopicRow>
+    </>
+  );
+}

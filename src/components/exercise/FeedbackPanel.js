@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+
+import useAnnouncement from '../../hooks/useAnnouncement';
+import { speakMath, speakText } from '../../typesetting';
+import { MathText } from '../math';
+import { AppText, Button, Icon, Pill, Row, ScrollContent } from '../ui';
+import ExpectedAnswer from './ExpectedAnswer';
+import { describeExpectedAnswer, translateFeedback } from './feedbackText';
+import StuckNotice from './StuckNotice';
+
+const APPEARANCES = {
+  correct: { tone: 'correct', icon: 'checkmark-circle' },
+  wrong: { tone: 'wrong', icon: 'close-circle' },
+  wrongForm: { tone: 'wrongForm', icon: 'construct' },
+  revealed: { tone: 'wrongForm', icon: 'eye' },
+};
+
+// The height limit leaves room for the learner's answer; longer feedback scrolls.
+const Panel = styled(Animated.View)`
+  max-height: 54%;
+  border-top-left-radius: ${({ theme }) => theme.radii.sheet}px;
+  border-top-right-radius: ${({ theme }) => theme.radii.sheet}px;
+  background-color: ${({ theme, $tone }) => theme.tones[$tone].tint};
+  overflow: hidden;
+`;
+
+const Title = styled(Row)`
+  flex-grow: 1;
+  flex-shrink: 1;
+`;
+
+const Actions = styled(Row)`
+  align-items: stretch;
+  padding: ${({ theme: { spacing }, $bottomInset }) => `${spacing.sm}px ${spacing.lg}px ${spacing.lg + $bottomInset}px`};
+`;
+
+const Action = styled(Button)`
+  flex: 1;
+`;
+
+function speakExpectedAnswer(t, item) {
+  const { label, text, cards } = describeExpectedAnswer(t, item);
+  return `${label}: ${text ? speakText(text, t) : cards.map((card) => speakMath(card.math, t)).join('; ')}`;
+}
+
+/** The result of a checked answer, in place of the keypad. feedback is that of useExerciseSession. */
+export default function FeedbackPanel({
+  item,
+  feedback,
+  isHarderNext,
+  suggestion,
+  onShowSteps,
+  onEditAnswer,
+  onNext,
+  onOpenRule,
+}) {
+  const { t } = useTranslation('exercise');
+  const { durations, spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { result } = feedback;
+  const { tone, icon } = APPEARANCES[result];
+  const { title, detail } = translateFeedback(t, feedback);
+  // Find error shows the corrected step after a right choice too.
+  const showsAnswer = result === 'wrong' || result === 'revealed' || item.answerKind === 'stepIndex';
+
+  const spokenParts = [speakText(title, t), speakText(detail, t), showsAnswer && speakExpectedAnswer(t, item)];
+  useAnnouncement(spokenParts.filter(Boolean).join('\n'));
+
+  return (
+    <Panel entering={SlideInDown.duration(durations.medium)} $tone={tone}>
+      <ScrollContent
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        contentContainerStyle={{ gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: spacing.xs }}
+      >
+        <Row $wrap>
+          <Title>
+            <Icon name={icon} size={26} color={tone} />
+            <AppText role="heading" variant="title" color={tone} maxFontSizeMultiplier={1.4}>
+              {title}
+            </AppText>
+          </Title>
+          {isHarderNext && <Pill variant="surface" tone={tone} icon="trending-up" label={t('feedback.harderNext')} />}
+        </Row>
+        {detail !== '' && <MathText>{detail}</MathText>}
+        {showsAnswer && <ExpectedAnswer item={item} />}
+        {suggestion && <StuckNotice suggestion={suggestion} onOpenRule={onOpenRule} />}
+      </ScrollContent>
+      <Actions $gap="md" $bottomInset={insets.bottom}>
+        {item.steps.length > 0 && (
+          <Action title={t('actions.showSteps')} variant="outline" tone={tone} onPress={onShowSteps} />
+        )}
+        {result === 'wrongForm' ? (
+          <Action title={t('actions.editAnswer')} tone={tone} onPress={onEditAnswer} />
+        ) : (
+          <Action title={t('actions.next')} tone={tone} onPress={onNext} />
+        )}
+      </Actions>
+    </Panel>
+  );
+}

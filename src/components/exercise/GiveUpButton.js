@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../ui';
+
+export default function GiveUpButton({ onPress }) {
+  const { t } = useTranslation('exercise');
+  return <Button title={t('actions.giveUp')} variant="text" size="small" onPress={onPress} />;
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { getSubtopic } from '../../content';
+import { speakText } from '../../typesetting';
+import RuleText from '../exercise/RuleText';
+import { MathText } from '../math';
+import { AppText, Button, Card, Column, IconCircle, Row } from '../ui';
+
+/** The summary's suggestion: a prerequisite with a button that opens it, or the rule to read again. */
+export default function ReviewSuggestionCard({ suggestion: { type, subtopicId }, onOpenSubtopic }) {
+  const { t } = useTranslation('exercise');
+  const isRule = type === 'rule';
+  const name = t(getSubtopic(subtopicId).nameKey);
+
+  return (
+    <Card>
+      <Column $gap="md">
+        <Row $gap="md">
+          <IconCircle icon={isRule ? 'bulb-outline' : 'trail-sign-outline'} />
+          <Column $fill>
+            <AppText variant="detail" color="textMuted">
+              {t(`summary.${type}Title`)}
+            </AppText>
+            <MathText variant="heading">{name}</MathText>
+          </Column>
+        </Row>
+        {isRule ? (
+          <RuleText subtopicId={subtopicId} />
+        ) : (
+          <Button
+            title={t('summary.open')}
+            label={`${t('summary.open')}: ${speakText(name, t)}`}
+            variant="soft"
+            size="small"
+            onPress={() => onOpenSubtopic(subtopicId)}
+          />
+        )}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import MissedItemList from '../../components/summary/MissedItemList';
+import ReviewSuggestionCard from '../../components/summary/ReviewSuggestionCard';
+import SolutionSheet from '../../components/exercise/SolutionSheet';
+import SummaryHeadline from '../../components/summary/SummaryHeadline';
+import SummaryStats from '../../components/summary/SummaryStats';
+import { Button, Column, Screen, ScrollContent } from '../../components/ui';
+import { getSubtopic } from '../../content';
+import useDoubleTapGuard from '../../hooks/useDoubleTapGuard';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
+import useSheet from '../../hooks/useSheet';
+
+const Actions = styled(Column)`
+  padding: ${({ theme: { spacing } }) => `${spacing.sm}px ${spacing.lg}px ${spacing.lg}px`};
+`;
+
+/** The result of a finished session. sessionParams are the Exercise route's params that started it. */
+export default function SummaryScreen({ navigation, route }) {
+  const { t } = useTranslation('exercise');
+  const { sessionParams, summary } = route.params;
+  const solutionSheet = useSheet();
+  const buttonSize = useIsShortScreen() ? 'small' : 'large';
+  // These buttons appear where the last item's Next was.
+  const guardTap = useDoubleTapGuard({ startsBlocked: true });
+
+  const { routes } = navigation.getState();
+  const returnsToTopic = routes.some(({ name }) => name === 'Topic');
+
+  function openSubtopic(subtopicId) {
+    navigation.popTo('Topic', { topicId: getSubtopic(subtopicId).topicId, subtopicId });
+  }
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <SummaryHeadline sessionParams={sessionParams} summary={summary} />
+        <SummaryStats summary={summary} />
+        {summary.suggestion && <ReviewSuggestionCard suggestion={summary.suggestion} onOpenSubtopic={openSubtopic} />}
+        {summary.missedItems.length > 0 && (
+          <MissedItemList missedItems={summary.missedItems} onOpenItem={solutionSheet.open} />
+        )}
+      </ScrollContent>
+      <Actions $gap="sm">
+        <Button
+          title={t(sessionParams.subtopicId ? 'summary.again' : 'summary.reviewAgain')}
+          size={buttonSize}
+          onPress={guardTap(() => navigation.replace('Exercise', sessionParams))}
+        />
+        <Button
+          title={t(returnsToTopic ? 'summary.backToTopic' : 'summary.done')}
+          variant="outline"
+          size={buttonSize}
+          onPress={guardTap(() => navigation.goBack())}
+        />
+      </Actions>
+      {solutionSheet.content && (
+        <SolutionSheet
+          isVisible={solutionSheet.isVisible}
+          item={solutionSheet.content}
+          footer={<Button title={t('actions.done')} onPress={guardTap(solutionSheet.close)} />}
+          onClose={solutionSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}
