@@ -3,6 +3,9 @@
  * the layout, and `role`, which colors it and its descendants: `{ ...createNumber('2'), id: 'a', role: 'highlight' }`.
  */
 
+export const BASE_ROLE = 'base';
+export const HIGHLIGHT_ROLE = 'highlight';
+
 const OPERATOR_GLYPHS = {
   '-': '−',
   '*': '⋅',

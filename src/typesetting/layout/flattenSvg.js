@@ -1,7 +1,7 @@
+import { BASE_ROLE } from '../mathTree';
 import { getHorizontalExtent, placeOutline } from './outlines';
 
 export const UNITS_PER_EM = 1000;
-export const DEFAULT_ROLE = 'base';
 
 const TRANSFORM_PATTERN = /^(?:translate\(([-\d.]+)[ ,]+([-\d.]+)\))? ?(?:scale\(([\d.]+)\))?$/;
 const TABLE_RULE_THICKNESS = 45;
@@ -80,7 +80,7 @@ function createBox({ x, y, scale }, { w, h, d }) {
 
 /** Flattens the output of renderSvg to one path per role and a box per id. Throws on an unsupported element. */
 export function flattenSvg(rootElement, marks) {
-  const shapesByRole = { [DEFAULT_ROLE]: [] };
+  const shapesByRole = { [BASE_ROLE]: [] };
   const boxes = {};
 
   function visitElement(element, parentTransform, parentRole) {
@@ -94,7 +94,7 @@ export function flattenSvg(rootElement, marks) {
     for (const child of element.children) visitElement(child, transform, mark?.role ?? parentRole);
   }
 
-  visitElement(rootElement, { x: 0, y: 0, scale: 1 }, DEFAULT_ROLE);
+  visitElement(rootElement, { x: 0, y: 0, scale: 1 }, BASE_ROLE);
   const paths = Object.entries(shapesByRole).map(([role, shapes]) => ({ role, d: shapes.join('') }));
   return { paths: paths.filter(({ d }) => d !== ''), boxes };
 }
