@@ -55,13 +55,13 @@ function getLeftBlock(answerKind, [firstLetter = FREE, secondLetter = FREE]) {
   ];
 }
 
-const createTopRow = () => [...Array(TOP_ROW_KEY_COUNT).fill(FREE), 'more'];
+const createTopRow = (switchKeyId) => [...Array(TOP_ROW_KEY_COUNT).fill(FREE), switchKeyId];
 
 function createFirstPage(item, letters, isCompact) {
   const [upperPair, lowerPair] = getLeftBlock(item.answerKind, letters);
   const operators = isCompact ? ['minus', 'plus', 'check'] : ['times', 'minus', 'plus'];
   const grid = [
-    createTopRow(),
+    createTopRow('more'),
     [...upperPair, '7', '8', '9', 'fraction'],
     [...lowerPair, '4', '5', '6', operators[0]],
     ['leftParenthesis', 'rightParenthesis', '1', '2', '3', operators[1]],
@@ -81,15 +81,15 @@ function createFirstPage(item, letters, isCompact) {
 function createSecondPage(item, letters, isCompact, firstPage) {
   const createFreeRow = () => Array(TOP_ROW_KEY_COUNT + 1).fill(FREE);
   const bottomRow = ['left', 'right', FREE, FREE, 'backspace', isCompact ? 'check' : FREE];
-  const grid = [createTopRow(), createFreeRow(), createFreeRow(), createFreeRow(), bottomRow];
+  const grid = [createTopRow('back'), createFreeRow(), createFreeRow(), createFreeRow(), bottomRow];
   const keyIds = excludeKeys([...letters, ...(item.keys ?? []), ...SECOND_PAGE_KEYS], firstPage);
   const spareCount = grid.flat().filter((keyId) => keyId === FREE).length - keyIds.length;
   return fillGrid(grid, [...keyIds, ...REPEATED_KEYS.slice(REPEATED_KEYS.length - Math.max(0, spareCount))]);
 }
 
 /**
- * Returns the two keypad pages of item, each 5 rows of 6 key ids. "more" switches pages, and a compact page holds
- * "check". The pages never depend on item.expected, so they give nothing away.
+ * Returns the two keypad pages of item, each 5 rows of 6 key ids. "more" and "back" switch pages, and a compact
+ * page holds "check". The pages never depend on item.expected, so they give nothing away.
  */
 export function getKeypadPages(item, { isCompact = false } = {}) {
   const letters = getLetters(item);

@@ -1,4 +1,10 @@
 export { applyKey } from './applyKey';
+export { createAnswerEditor } from './createAnswerEditor';
+export { getKeyLabel } from './getKeyLabel';
 export { getKeypadPages } from './getKeypadPages';
+export { CARET_EXTENT, findCaretPosition, findNearestCaret, layoutCell } from './layoutCell';
+export { layoutKeyFace } from './layoutKeyFace';
+export { getGlyph } from './nodes';
 export { serializeAnswer } from './serializeAnswer';
-export { createEditorState, isAnswerEmpty } from './state';
+export { speakRow } from './speakRow';
+export { createEditorState, splitMatrixRows } from './state';

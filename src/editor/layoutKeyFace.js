@@ -1,0 +1,20 @@
+import { createFunctionName, createScripts, layoutMathTree } from '../typesetting';
+import { applyKey } from './applyKey';
+import { createPlaceholder, layoutCell } from './layoutCell';
+import { getDefinition } from './nodes';
+import { createEditorState } from './state';
+
+const layouts = new Map();
+
+function createLayout(keyId) {
+  const functionName = keyId !== 'square' && getDefinition(keyId).functionName;
+  if (!functionName) return layoutCell(applyKey(createEditorState({}), keyId).cells[0], 0, 'en');
+  const name = createFunctionName(functionName);
+  return layoutMathTree(keyId === 'logBase' ? createScripts(name, { subscript: createPlaceholder() }) : name);
+}
+
+/** Returns the layout of what keyId inserts, for the face of its key. A logarithm is shown without its parenthesis. */
+export function layoutKeyFace(keyId) {
+  if (!layouts.has(keyId)) layouts.set(keyId, createLayout(keyId));
+  return layouts.get(keyId);
+}
