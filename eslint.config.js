@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const PURE_MODULES = ['algebra', 'content', 'editor', 'exercises', 'figures', 'progress', 'typesetting'];
+const PURE_MODULES = ['algebra', 'content', 'editor', 'exercises', 'figures', 'progress', 'storage', 'typesetting'];
 const INTERFACE_MODULES = ['components', 'context', 'hooks'];
 const SCREEN_MODULES = ['navigation', 'screens'];
 

@@ -1,0 +1,53 @@
+import { positionLabel } from '../labels';
+
+const CLEARANCE = 2;
+const BOX_OVERLAP_COST = 100;
+const OUTSIDE_COST = 1000;
+
+/** Each later candidate costs this much more, so that the earliest of the free candidates wins. */
+const PREFERENCE_COST = 0.01;
+
+/** Positions label at distance from point, in the direction [dx, dy], whose components are -1, 0 or 1. */
+export function positionBeside(label, [x, y], [dx, dy], distance) {
+  const offset = distance / Math.hypot(dx, dy);
+  return positionLabel(label, {
+    centerX: x + dx * (offset + label.width / 2),
+    centerY: y + dy * (offset + label.height / 2),
+  });
+}
+
+export function areBoxesOverlapping(first, second, clearance) {
+  return (
+    first.left < second.right + clearance &&
+    second.left < first.right + clearance &&
+    first.top < second.bottom + clearance &&
+    second.top < first.bottom + clearance
+  );
+}
+
+function getCost(candidate, obstacles, { width, height }) {
+  const isOutside = candidate.left < 0 || candidate.top < 0 || candidate.right > width || candidate.bottom > height;
+  return obstacles.reduce(
+    (total, obstacle) => total + (areBoxesOverlapping(candidate, obstacle, CLEARANCE) ? obstacle.cost : 0),
+    isOutside ? OUTSIDE_COST : 0,
+  );
+}
+
+/** Returns a square obstacle around a point. A label that covers it pays cost. */
+export function createObstacle([x, y], radius, cost = BOX_OVERLAP_COST) {
+  return { left: x - radius, top: y - radius, right: x + radius, bottom: y + radius, cost };
+}
+
+/**
+ * Chooses, from each list of positioned labels in candidateLists, the one that stays in the canvas and covers the least
+ * of the obstacles and of the labels chosen before it.
+ */
+export function placeLabels(candidateLists, obstacles, canvas) {
+  const labels = [];
+  for (const candidates of candidateLists) {
+    const allObstacles = [...obstacles, ...labels.map((label) => ({ ...label, cost: BOX_OVERLAP_COST }))];
+    const costs = candidates.map((label, index) => getCost(label, allObstacles, canvas) + index * PREFERENCE_COST);
+    labels.push(candidates[costs.indexOf(Math.min(...costs))]);
+  }
+  return labels;
+}
