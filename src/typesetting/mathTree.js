@@ -27,6 +27,9 @@ const CHARACTERS_BY_SPACING = {
   prefix: '∑',
 };
 
+// The font's default empty set looks like a slashed zero; its variant is round.
+const IDENTIFIER_ATTRIBUTES = { Δ: { mathvariant: 'normal' }, '∅': { mathvariant: '-tex-variant' } };
+
 function getDefaultSpacing(glyph) {
   const spacings = Object.keys(CHARACTERS_BY_SPACING);
   return spacings.find((spacing) => CHARACTERS_BY_SPACING[spacing].includes(glyph)) ?? 'ordinary';
@@ -35,11 +38,7 @@ function getDefaultSpacing(glyph) {
 export const createRow = (children) => ({ kind: 'mrow', children });
 
 /** A single Latin or lower-case Greek letter is italic; anything else is upright. */
-export const createIdentifier = (text) => ({
-  kind: 'mi',
-  text,
-  attributes: text === 'Δ' ? { mathvariant: 'normal' } : undefined,
-});
+export const createIdentifier = (text) => ({ kind: 'mi', text, attributes: IDENTIFIER_ATTRIBUTES[text] });
 
 export const createNumber = (text) => ({ kind: 'mn', text });
 

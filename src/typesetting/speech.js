@@ -12,6 +12,8 @@ const speakNodes = (nodes, say) => nodes.map((node) => speakNode(node, say));
 /** Whether node is spoken as one word, so that the construct around it needs no closing phrase. */
 const isSimple = (node) => isAtom(node) && !node.subscript;
 
+const isComposition = (node) => node.body?.factors?.some(({ operator }) => operator === '∘');
+
 function speakMembers(members, say) {
   return speakNodes(members, say).join(
     ` ${say(hasDecimalMember(members) ? 'decimalListSeparator' : 'listSeparator')} `,
@@ -44,11 +46,17 @@ function speakSum({ terms }, say) {
 function speakProduct({ factors }, say) {
   const isPlain = (node) => isSimple(node.type === 'power' ? node.base : node);
   const isClosed = (node) => isPlain(node) && (node.type !== 'power' || node.exponent.value in NAMED_POWERS);
-  const speakFactor = ({ operator, node }, index) => {
-    const isSilent = index === 0 || (!operator && isClosed(factors[index - 1].node) && isPlain(node));
-    return (isSilent ? '' : `${say(`symbols.${operator || '*'}`)} `) + speakNode(node, say);
+  const speakLink = (previous, { operator, node }) => {
+    if (!operator && isClosed(previous) && isPlain(node)) return ' ';
+    if (!operator && isComposition(previous)) return ` ${say('appliedTo')} `;
+    const pause = previous.type === 'fraction' ? ',' : '';
+    return `${pause} ${say(`symbols.${operator || '*'}`)} `;
   };
-  return factors.map(speakFactor).join(' ');
+  return factors
+    .map(
+      (factor, index) => (index === 0 ? '' : speakLink(factors[index - 1].node, factor)) + speakNode(factor.node, say),
+    )
+    .join('');
 }
 
 function speakFraction(node, say) {
@@ -67,8 +75,7 @@ function speakPower(node, say) {
 function speakRoot({ radicand, index }, say) {
   const indexedKey = index?.value === '3' ? 'cubeRoot' : 'root';
   const values = { radicand: speakNode(radicand, say), index: index && speakNode(index, say) };
-  const root = say(index ? indexedKey : 'squareRoot', values);
-  return isSimple(radicand) ? root : say('longRoot', { root });
+  return say(index ? indexedKey : 'squareRoot', values);
 }
 
 function speakLog({ name, base, argument }, say) {
@@ -140,7 +147,7 @@ const SPEAKERS = {
   power: speakPower,
   postfix: ({ operator, operand }, say) => `${speakNode(operand, say)} ${say(`symbols.${operator}`)}`,
   group: ({ bracket, body }, say) => speakBrackets(bracket, speakNode(body, say), bracket === '(' ? ')' : ']', say),
-  abs: ({ body }, say) => say(isSimple(body) ? 'absoluteValue' : 'longAbsoluteValue', { body: speakNode(body, say) }),
+  abs: ({ body }, say) => say('absoluteValue', { body: speakNode(body, say) }),
   root: speakRoot,
   log: speakLog,
   call: speakCall,

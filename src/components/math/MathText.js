@@ -16,18 +16,29 @@ const WORD_SPACE_EM = 0.25;
  * Text with math between backticks, given as children (translated) or as message. It is a wrapping row of words,
  * because a view inside a native Text has no reliable baseline. isDeferred draws it after the first frame.
  */
-function MathText({ children, message, variant = 'body', color, align = 'left', isDeferred, style, ...viewProps }) {
+function MathText({
+  children,
+  message,
+  variant = 'body',
+  color,
+  align = 'left',
+  isDeferred,
+  maxFontSizeMultiplier,
+  style,
+  ...viewProps
+}) {
   const { t, i18n } = useTranslation();
   const { typography } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier ?? Infinity);
   const canTypeset = useCanTypeset(isDeferred);
   const text = message ? translateMessage(t, message) : children;
+  const textProps = { variant, color, maxFontSizeMultiplier };
   const hasMath = text.includes('`');
 
   if (!hasMath || !canTypeset) {
     // Until the math is typeset, its source holds about the same space.
     return (
-      <AppText variant={variant} color={color} align={align} style={[style, hasMath && styles.pending]} {...viewProps}>
+      <AppText {...textProps} align={align} style={[style, hasMath && styles.pending]} {...viewProps}>
         {text}
       </AppText>
     );
@@ -41,7 +52,7 @@ function MathText({ children, message, variant = 'body', color, align = 'left', 
     piece.layout ? (
       <BaselineMath key={index} layout={piece.layout} fontSize={fontSize} color={color} />
     ) : (
-      <AppText key={index} variant={variant} color={color}>
+      <AppText key={index} {...textProps}>
         {piece.text}
       </AppText>
     );

@@ -104,5 +104,5 @@ export function stackLines(tree, breaks, isDisplay) {
   const indentLine = (line, index) =>
     continueLine(createSpace(INDENT_EM), ...(breaks[index].needsDot ? [createOperator('*')] : []), line);
   const rows = [firstLine, ...otherLines.map(indentLine)].map((line) => [line]);
-  return createTable(rows, { displaystyle: isDisplay, columnalign: 'left', rowspacing: '0.35em' });
+  return createTable(rows, { displaystyle: isDisplay, columnalign: 'left', rowspacing: '0.45em' });
 }

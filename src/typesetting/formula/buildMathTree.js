@@ -14,6 +14,7 @@ import {
   createSpace,
   createTable,
   createText,
+  isTall,
 } from '../mathTree';
 
 const LANGUAGE_CONVENTIONS = {
@@ -91,7 +92,11 @@ function buildFraction({ numerator, denominator, operator, isSlashed }, options)
 function buildPower({ base, exponent }, options) {
   const superscript = buildMathTree(exponent, options);
   if (base.type === 'symbol' && !base.role) return buildSymbol(base, options, superscript);
-  return createScripts(buildMathTree(base, options), { superscript });
+  const baseTree = buildMathTree(base, options);
+  if (base.type !== 'group' || base.role || isTall(baseTree)) return createScripts(baseTree, { superscript });
+  // On the closing bracket, the exponent keeps its height whatever the brackets hold.
+  const [open, body, close] = baseTree.children;
+  return createRow([open, body, createScripts(close, { superscript })]);
 }
 
 function buildLog({ name, base, argument }, options) {

@@ -3,19 +3,25 @@ import { getHorizontalExtent, placeOutline } from './outlines';
 
 export const UNITS_PER_EM = 1000;
 
-const TRANSFORM_PATTERN = /^(?:translate\(([-\d.]+)[ ,]+([-\d.]+)\))? ?(?:scale\(([\d.]+)\))?$/;
 const TABLE_RULE_THICKNESS = 45;
 
 /** Applies an element's transform attribute. MathJax's y points up; the y of a transform points down. */
 function applyTransform(transform, attribute) {
   if (!attribute) return transform;
-  const match = TRANSFORM_PATTERN.exec(attribute);
-  if (!match) throw new Error(`Unsupported SVG transform "${attribute}"`);
-  return {
-    x: transform.x + transform.scale * (match[1] ?? 0),
-    y: transform.y - transform.scale * (match[2] ?? 0),
-    scale: transform.scale * (match[3] ?? 1),
-  };
+  let { x, y, scale } = transform;
+  for (const operation of attribute.split(') ')) {
+    const [name, operands] = operation.split('(');
+    const [first, second] = operands.split(operands.includes(',') ? ',' : ' ').map(parseFloat);
+    if (name === 'translate') {
+      x += scale * first;
+      y -= scale * second;
+    } else if (name === 'scale' && second === undefined) {
+      scale *= first;
+    } else {
+      throw new Error(`Unsupported SVG transform "${attribute}"`);
+    }
+  }
+  return { x, y, scale };
 }
 
 /** The contour runs counterclockwise like the font's, so that an overlap with a glyph is filled rather than cancelled. */
