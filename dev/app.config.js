@@ -1,4 +1,4 @@
-const { name, version, orientation, userInterfaceStyle } = require('../app.json').expo;
+const { name, version, platforms, orientation, userInterfaceStyle } = require('../app.json').expo;
 
 module.exports = {
   name: `${name} sample`,
@@ -6,5 +6,5 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  platforms: ['ios', 'android', 'web'],
+  platforms,
 };
