@@ -1,3 +1,4 @@
+export { default as ActionBar } from './ActionBar';
 export { default as AppText } from './AppText';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
@@ -23,4 +24,5 @@ export { default as SegmentedControl } from './SegmentedControl';
 export { default as Sheet } from './Sheet';
 export { default as Stars } from './Stars';
 export { default as StatCard } from './StatCard';
+export { default as TabScreen } from './TabScreen';
 export { default as Touchable } from './Touchable';
