@@ -6,6 +6,7 @@ import { useSettings } from '../context';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import { colors } from '../styles/colors';
 import TabNavigator from './TabNavigator';
+import useMathWarmUp from './useMathWarmUp';
 
 const Stack = createStackNavigator();
 
@@ -18,6 +19,7 @@ const navigationTheme = {
 export default function RootNavigator({ initialState, onReady }) {
   const { settings } = useSettings();
   const animation = useReducedMotion() ? 'none' : 'default';
+  useMathWarmUp();
 
   return (
     <NavigationContainer
@@ -33,6 +35,10 @@ export default function RootNavigator({ initialState, onReady }) {
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Topic" getComponent={() => require('../screens/topic/TopicScreen').default} />
+        <Stack.Screen name="Exercise" getComponent={() => require('../screens/exercise/ExerciseScreen').default} />
+        <Stack.Screen name="Summary" getComponent={() => require('../screens/exercise/SummaryScreen').default} />
+        <Stack.Screen name="Exercise" getComponent={() => require('../screens/exercise/ExerciseScreen').default} />
+        <Stack.Screen name="Summary" getComponent={() => require('../screens/exercise/SummaryScreen').default} />
         <Stack.Screen name="Credits" getComponent={() => require('../screens/credits/CreditsScreen').default} />
         <Stack.Screen name="TimedSetup" getComponent={() => require('../screens/timed/TimedSetupScreen').default} />
         <Stack.Screen name="Timed" getComponent={() => require('../screens/timed/TimedScreen').default} />

@@ -8,7 +8,7 @@ const STAR_NUMBERS = [1, 2, 3];
 export default function Stars({ count, size = 18 }) {
   const { t } = useTranslation();
   return (
-    <Row accessible role="img" aria-label={t('starsOutOf', { earned: count, total: STAR_NUMBERS.length })} $gap="xxs">
+    <Row accessible role="img" aria-label={t('starsOutOf', { earned: count, maximum: STAR_NUMBERS.length })} $gap="xxs">
       {STAR_NUMBERS.map((starNumber) => (
         <Icon
           key={starNumber}
