@@ -37,8 +37,6 @@ export default function RootNavigator({ initialState, onReady }) {
         <Stack.Screen name="Topic" getComponent={() => require('../screens/topic/TopicScreen').default} />
         <Stack.Screen name="Exercise" getComponent={() => require('../screens/exercise/ExerciseScreen').default} />
         <Stack.Screen name="Summary" getComponent={() => require('../screens/exercise/SummaryScreen').default} />
-        <Stack.Screen name="Exercise" getComponent={() => require('../screens/exercise/ExerciseScreen').default} />
-        <Stack.Screen name="Summary" getComponent={() => require('../screens/exercise/SummaryScreen').default} />
         <Stack.Screen name="Credits" getComponent={() => require('../screens/credits/CreditsScreen').default} />
         <Stack.Screen name="TimedSetup" getComponent={() => require('../screens/timed/TimedSetupScreen').default} />
         <Stack.Screen name="Timed" getComponent={() => require('../screens/timed/TimedScreen').default} />
