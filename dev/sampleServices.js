@@ -3,26 +3,38 @@ import { createCompleteProgress, createPlacedProgress, createSampleProgress } fr
 
 const CLOCK_STEP_MS = 100;
 
-const settings = { onboarded: true };
+const ONBOARDED = { onboarded: true };
 
 /** Each scenario returns the stored records at launch. */
 const SCENARIOS = {
-  fresh: () => ({}),
-  empty: () => ({ settings }),
-  placed: () => ({ settings, progress: createPlacedProgress(FAKE_START_TIME) }),
-  sample: () => ({ settings, progress: createSampleProgress(FAKE_START_TIME) }),
-  complete: () => ({ settings, progress: createCompleteProgress(FAKE_START_TIME) }),
+  fresh: () => ({ settings: { onboarded: false } }),
+  empty: () => ({ settings: ONBOARDED }),
+  placed: () => ({ settings: ONBOARDED, progress: createPlacedProgress(FAKE_START_TIME) }),
+  sample: () => ({ settings: ONBOARDED, progress: createSampleProgress(FAKE_START_TIME) }),
+  complete: () => ({ settings: ONBOARDED, progress: createCompleteProgress(FAKE_START_TIME) }),
 };
 
 /**
- * Returns in-memory services with the records of scenario and a seeded random source.
+ * Returns in-memory services with the records of scenario and a seeded random source. settings overrides fields.
  * The clock starts at a fixed date and follows real time. With isClockStopped, only clock.advanceTime moves it.
  */
-export function createSampleServices({ scenario = 'sample', language = 'en', seed = 1, isClockStopped = false } = {}) {
+export function createSampleServices({
+  scenario = 'sample',
+  language = 'en',
+  seed = 1,
+  settings,
+  isClockStopped = false,
+} = {}) {
   if (!(scenario in SCENARIOS)) {
     throw new Error(`Unknown scenario "${scenario}". Expected one of: ${Object.keys(SCENARIOS).join(', ')}.`);
   }
-  const services = createFakeServices({ ...SCENARIOS[scenario](), deviceLanguage: language, seed });
+  const records = SCENARIOS[scenario]();
+  const services = createFakeServices({
+    progress: records.progress,
+    settings: { ...records.settings, ...settings },
+    deviceLanguage: language,
+    seed,
+  });
   if (!isClockStopped) {
     setInterval(() => services.clock.advanceTime(CLOCK_STEP_MS), CLOCK_STEP_MS);
   }
