@@ -1,6 +1,6 @@
 import NotationError from './NotationError';
 
-const WORDS = 'nthRoot|sqrt|cbrt|abs|log|ln|pi|inf|or|and|sum|binom|system|piecewise|det|augmented|overline';
+const WORDS = 'nthRoot|sqrt|cbrt|abs|log|ln|piecewise|pi|inf|or|and|sum|binom|system|det|augmented|overline';
 const OPERATORS = String.raw`<=>|<->|<=|>=|=>|->|\.\.\.|[-+±∓*/÷∘^_!%°=≠<>≈∈∩()[\]{}|,;?√∛∜∅]`;
 
 function createTokenPattern(separators) {

@@ -1,0 +1,3 @@
+export const findExpressionFault = () => null;
+export const findEquationFault = () => null;
+export const findValueFault = () => null;

@@ -1,0 +1,3 @@
+export { areEquivalent } from './areEquivalent';
+export { checkAnswer } from './checkAnswer';
+export { createRealFunction } from './createRealFunction';
