@@ -27,19 +27,16 @@ function waitForContent(page, problems) {
 }
 
 /**
- * Opens the dev entry with launchOptions, runs prepare(page) and saves screenshots/<fileName>.png: the element that
- * matches selector, or else the viewport. Prints the path and any problems, and sets a failing exit code for those.
+ * Opens the dev entry with launchOptions, runs prepare(page) and saves screenshots/<fileName>.png.
+ * Prints the path and any problems, and sets a failing exit code for those.
  */
-export async function capturePage(
-  { browser, serverUrl, scale },
-  { fileName, launchOptions, viewport, prepare, selector },
-) {
+export async function capturePage({ browser, serverUrl, scale }, { fileName, launchOptions, viewport, prepare }) {
   const url = createLaunchUrl(serverUrl, launchOptions);
   const { page, problems } = await openPage(browser, url, { viewport, deviceScaleFactor: scale });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   try {
     await waitForContent(page, problems);
-    await prepare?.(page);
+    await prepare(page);
   } catch (error) {
     problems.push(error.message);
   }
@@ -48,8 +45,7 @@ export async function capturePage(
 
   const filePath = path.join(OUTPUT_DIRECTORY, `${fileName}.png`);
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const hasElement = selector && (await page.locator(selector).count()) > 0;
-  await (hasElement ? page.locator(selector) : page).screenshot({ path: filePath, timeout: LOAD_TIMEOUT_MS });
+  await page.screenshot({ path: filePath, timeout: LOAD_TIMEOUT_MS });
   await page.close();
 
   console.log(filePath);

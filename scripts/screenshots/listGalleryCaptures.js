@@ -1,8 +1,16 @@
 import { getSubtopic, getTopicSubtopics } from '../../src/content';
 
 /** Five 320 px columns with their gaps. */
-const GALLERY_PAGE = { viewport: { width: 1648, height: 900 }, selector: '[data-testid="gallery"]' };
+const GALLERY_WIDTH = 1648;
+const GALLERY_PAGE = { viewport: { width: GALLERY_WIDTH, height: 600 }, prepare: fitViewportToGallery };
 const COLUMN_INDICES = [0, 1, 2, 3, 4];
+
+async function fitViewportToGallery(page) {
+  // Math wraps, and figures take their size, a few frames after their containers are measured.
+  await page.waitForTimeout(1500);
+  const { height } = await page.getByTestId('gallery').boundingBox();
+  await page.setViewportSize({ width: GALLERY_WIDTH, height: Math.ceil(height) });
+}
 
 /** A topic shows one item per subtopic. A subtopic shows difficulties 1 to 5, or five seeds of the given difficulty. */
 function listItemRequests(id, { mode, seed, difficulty }) {

@@ -9,7 +9,7 @@ import AppText from '../ui/AppText';
 
 /** In font units: a white outline that separates a label from the lines under it, and a hairline that weights it. */
 const HALO_WIDTH = 260;
-const GLYPH_STROKE_WIDTH = 18;
+const GLYPH_STROKE_WIDTH = 10;
 
 function renderShape({ d, stroke, strokeWidth, dashes, fill = 'none', opacity }, theme, key) {
   return (

@@ -3,32 +3,22 @@ import { createArrowhead, createDot, createLines, createPolygon, getDistance, in
 import { getRegionCorners } from './clipping';
 import { createViewport } from './createViewport';
 import { layoutAxes } from './layoutAxes';
-import { createObstacle, placeLabels, positionBeside } from './placeLabels';
+import { createObstacle, DIRECTIONS, placeLabels, positionBeside } from './placeLabels';
 import { traceCurve } from './traceCurve';
 
-/** In drawing order, back to front. */
+/** In drawing order, back to front. A label pays coverCost for each sample of the curve that it covers. */
 const CURVE_STYLES = {
-  asymptote: { color: 'textMuted', strokeWidth: 1.4, isDashed: true },
-  reference: { color: 'textMuted', strokeWidth: 1.5 },
-  secondary: { color: 'streak', strokeWidth: 2.4 },
-  primary: { color: 'primary', strokeWidth: 2.4 },
+  asymptote: { color: 'textMuted', strokeWidth: 1.4, coverCost: 1, isDashed: true },
+  reference: { color: 'textMuted', strokeWidth: 1.5, coverCost: 2 },
+  secondary: { color: 'streak', strokeWidth: 2.4, coverCost: 6 },
+  primary: { color: 'primary', strokeWidth: 2.4, coverCost: 6 },
 };
 const DASHES = [5, 6];
 const LABEL_SIZE = 15;
 const DOT_CLEARANCE = 4;
 const SAMPLE_SPACING = 4;
 
-/** Label directions, and positions along a curve as fractions of its length, both by preference. */
-const DIRECTIONS = [
-  [1, -1],
-  [-1, -1],
-  [1, 1],
-  [-1, 1],
-  [0, -1],
-  [1, 0],
-  [0, 1],
-  [-1, 0],
-];
+/** Positions along a curve for its label, as fractions of its length, by preference. */
 const ANCHOR_FRACTIONS = [0.9, 0.1, 0.8, 0.2, 0.7, 0.3, 0.6, 0.4, 0.5];
 
 /** Returns points at equal distances along polyline, starting with its first point. */
@@ -58,7 +48,7 @@ function createRunArrowheads({ points, samples, isStartClipped, isEndClipped }, 
 
 function layoutCurve(curve, { frame, toCanvas }, language) {
   const { style = 'primary' } = curve;
-  const { color, strokeWidth, isDashed = curve.isDashed } = CURVE_STYLES[style];
+  const { color, strokeWidth, coverCost, isDashed = curve.isDashed } = CURVE_STYLES[style];
   const runs = traceCurve(curve, frame).map((run) => {
     const points = run.points.map(toCanvas);
     return { ...run, points, samples: sampleEvenly(points) };
@@ -72,14 +62,19 @@ function layoutCurve(curve, { frame, toCanvas }, language) {
   return {
     depth: Object.keys(CURVE_STYLES).indexOf(style),
     shapes: [
+      ...(curve.shape === 'ellipse'
+        ? runs.map(({ points }) => createPolygon(points, { fill: color, opacity: 0.06 }))
+        : []),
       createLines(
         runs.map(({ points }) => points),
         { stroke: color, strokeWidth, dashes: isDashed ? DASHES : undefined },
       ),
       ...(hasArrowheads ? runs.flatMap((run) => createRunArrowheads(run, color)) : []),
     ],
-    samples,
-    candidates: anchors.flatMap((anchor) => DIRECTIONS.map((direction) => positionBeside(label, anchor, direction, 7))),
+    obstacles: samples.map((sample) => createObstacle(sample, 0, coverCost)),
+    candidates: anchors.flatMap((anchor) =>
+      Object.keys(DIRECTIONS).map((direction) => positionBeside(label, anchor, direction, 7)),
+    ),
   };
 }
 
@@ -89,10 +84,10 @@ function layoutPoint({ x, y, isOpen, style = 'primary', label: math }, { toCanva
   const label = math && createLabel(math, { language, size: LABEL_SIZE, color, hasHalo: true });
   const distances = label ? [8, 14] : [];
   return {
-    center,
+    obstacles: [createObstacle(center, DOT_CLEARANCE)],
     dot: createDot(center, { color, isOpen, radius: unitLength < 14 ? 3 : 3.5 }),
     candidates: distances.flatMap((distance) =>
-      DIRECTIONS.map((direction) => positionBeside(label, center, direction, distance)),
+      Object.keys(DIRECTIONS).map((direction) => positionBeside(label, center, direction, distance)),
     ),
   };
 }
@@ -107,31 +102,28 @@ export function layoutGraph(figure, options) {
   const regions = (figure.regions ?? []).map(({ halfPlanes }) =>
     createPolygon(getRegionCorners(halfPlanes, viewport.frame).map(viewport.toCanvas), {
       fill: 'primary',
-      opacity: 0.16,
+      opacity: 0.14,
     }),
   );
 
   const obstacles = [
-    ...points.map(({ center }) => createObstacle(center, DOT_CLEARANCE)),
-    ...curves.flatMap(({ samples }) => samples).map((sample) => createObstacle(sample, 0, 2)),
-    ...axes.lines.flatMap(sampleEvenly).map((sample) => createObstacle(sample, 0, 1)),
+    ...[...points, ...curves].flatMap((part) => part.obstacles),
+    ...axes.flatMap(({ line }) => sampleEvenly(line)).map((sample) => createObstacle(sample, 0, 1)),
   ];
-  const candidateLists = [...axes.candidateLists, ...[...points, ...curves].map(({ candidates }) => candidates)];
-  const labels = placeLabels(
-    candidateLists.filter(({ length }) => length > 0),
-    obstacles,
-    viewport,
-  );
+  const candidateLists = [
+    ...axes.flatMap((axis) => axis.candidateLists),
+    ...[...points, ...curves].map(({ candidates }) => candidates).filter(({ length }) => length > 0),
+  ];
 
   return {
     width: viewport.width,
     height: viewport.height,
     layers: [
-      axes.grid,
+      ...axes.flatMap(({ grid }) => grid),
+      ...[...axes, ...curves].flatMap(({ shapes }) => shapes),
+      ...placeLabels(candidateLists, obstacles, viewport),
+      // The translucent regions cover the labels, so that their white halos are tinted too.
       ...regions,
-      ...axes.shapes,
-      ...curves.flatMap(({ shapes }) => shapes),
-      ...labels,
       ...points.map(({ dot }) => dot),
     ],
   };

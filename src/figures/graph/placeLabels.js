@@ -7,8 +7,21 @@ const OUTSIDE_COST = 1000;
 /** Each later candidate costs this much more, so that the earliest of the free candidates wins. */
 const PREFERENCE_COST = 0.01;
 
-/** Positions label at distance from point, in the direction [dx, dy], whose components are -1, 0 or 1. */
-export function positionBeside(label, [x, y], [dx, dy], distance) {
+/** In the order that labels of points and curves prefer. */
+export const DIRECTIONS = {
+  aboveRight: [1, -1],
+  aboveLeft: [-1, -1],
+  belowRight: [1, 1],
+  belowLeft: [-1, 1],
+  above: [0, -1],
+  right: [1, 0],
+  below: [0, 1],
+  left: [-1, 0],
+};
+
+/** Positions label at distance from a point, in direction, a key of DIRECTIONS. */
+export function positionBeside(label, [x, y], direction, distance) {
+  const [dx, dy] = DIRECTIONS[direction];
   const offset = distance / Math.hypot(dx, dy);
   return positionLabel(label, {
     centerX: x + dx * (offset + label.width / 2),
