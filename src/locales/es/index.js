@@ -13,6 +13,7 @@ export default {
   speech: require('./interface/speech.json'),
   figures: require('./interface/figures.json'),
 
+  mistakes: require('./steps/mistakes.json'),
   linear: require('./steps/linear.json'),
   quadratic: require('./steps/quadratic.json'),
   completingSquare: require('./steps/completingSquare.json'),

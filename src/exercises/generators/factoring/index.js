@@ -1,1 +1,5 @@
-export default {};
+import factorMonicTrinomials from './factorMonicTrinomials';
+
+export default {
+  'factor-monic-trinomials': factorMonicTrinomials,
+};

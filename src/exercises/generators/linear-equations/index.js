@@ -1,1 +1,5 @@
-export default {};
+import twoStepEquations from './twoStepEquations';
+
+export default {
+  'two-step-equations': twoStepEquations,
+};

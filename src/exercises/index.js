@@ -1,0 +1,2 @@
+export { generateItem, generateNextItem } from './generateItem';
+export { gradeAnswer } from './gradeAnswer';

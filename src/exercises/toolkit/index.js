@@ -1,0 +1,7 @@
+export * from './formatMath';
+export * from './formatters';
+export * from './intervals';
+export * from './messages';
+export * from './numbers';
+export * from './polynomials';
+export * from './steps';

@@ -1,0 +1,5 @@
+import { readPrompt } from './readPrompt';
+
+export default {
+  'factor-monic-trinomials': readPrompt,
+};

@@ -1,0 +1,5 @@
+import { readPrompt } from './readPrompt';
+
+export default {
+  'two-step-equations': readPrompt,
+};
