@@ -65,7 +65,7 @@ export function createOperator(text, { spacing, isStretchy = false } = {}) {
 /** Dimensions are in em. */
 export const createSpace = (width, { ascent = 0, depth = 0 } = {}) => ({
   kind: 'mspace',
-  attributes: { width: `${width}em`, height: `${ascent}em`, depth: `${depth}em` },
+  attributes: { width: `${width.toFixed(4)}em`, height: `${ascent.toFixed(4)}em`, depth: `${depth.toFixed(4)}em` },
 });
 
 export const createFraction = (numerator, denominator, { hasRule = true } = {}) => ({

@@ -9,7 +9,7 @@ import {
 import { buildMathTree } from './formula/buildMathTree';
 import { markChanges } from './formula/markChanges';
 import { parseFormula } from './formula/parseFormula';
-import { layoutMathTree } from './layout/layoutMathTree';
+import { layoutWholeTree } from './layout/layoutMathTree';
 import { createOperator, createRow } from './mathTree';
 import { memoize } from './memoize';
 
@@ -24,12 +24,12 @@ const typesetLine = memoize((mathString, { language = 'en', isDisplay = true, pr
   const markedFormula = previousMath ? markChanges(formula, parseFormula(previousMath)) : formula;
   const body = buildMathTree(markedFormula, { language, isDisplay });
   const { tree, breaks } = findBreaks(hasLeadingEquals ? createRow([createOperator('='), body]) : body);
-  return { tree, breaks, layout: layoutMathTree(tree, { isDisplay }) };
+  return { tree, breaks, layout: layoutWholeTree(tree, { isDisplay }) };
 }, CACHE_SIZE);
 
 const typesetLines = memoize((mathString, options, breaks) => {
   const { isDisplay = true } = options;
-  return layoutMathTree(stackLines(typesetLine(mathString, options).tree, breaks, isDisplay), { isDisplay });
+  return layoutWholeTree(stackLines(typesetLine(mathString, options).tree, breaks, isDisplay), { isDisplay });
 }, CACHE_SIZE);
 
 /**
@@ -53,6 +53,6 @@ export const typesetFragments = memoize((mathString, language) => {
   const line = typesetLine(mathString, { language, isDisplay: false });
   if (line.layout.width <= MAX_FRAGMENT_WIDTH_EM) return [line.layout];
   return splitAtBreaks(line.tree, chooseBreaks(line, MAX_FRAGMENT_WIDTH_EM)).map((fragment, index) =>
-    layoutMathTree(index === 0 ? fragment : continueLine(fragment), { isDisplay: false }),
+    layoutWholeTree(index === 0 ? fragment : continueLine(fragment), { isDisplay: false }),
   );
 }, CACHE_SIZE);

@@ -45,11 +45,15 @@ function compareChildren(node, previous) {
   const children = getChildren(node);
   const previousChildren = getChildren(previous);
   const markedChildren = children.map((child, index) => compareNodes(child, previousChildren[index]));
-  if (markedChildren.every((child) => !child)) return null;
+  const operatorRoles = node.operators?.map((operator, index) =>
+    operator === previous.operators[index] ? undefined : HIGHLIGHT_ROLE,
+  );
+  // A radical or a pair of brackets is itself the unchanged part around its only child.
+  if (children.length !== 1 && markedChildren.every((child) => !child)) {
+    return operatorRoles?.includes(HIGHLIGHT_ROLE) ? { ...node, operatorRoles } : null;
+  }
   const marked = mapChildren(node, (child) => markedChildren[children.indexOf(child)] ?? highlight(child));
-  if (node.type !== 'chain') return marked;
-  const getOperatorRole = (operator, index) => (operator === previous.operators[index] ? undefined : HIGHLIGHT_ROLE);
-  return { ...marked, operatorRoles: node.operators.map(getOperatorRole) };
+  return { ...marked, operatorRoles };
 }
 
 /** Marks an operation applied to the whole of previous, such as the division in 2x/2 after 2x. */

@@ -1,5 +1,5 @@
 import { BASE_ROLE } from '../mathTree';
-import { getHorizontalExtent, placeOutline } from './outlines';
+import { getHorizontalExtent, getOutline } from './outlines';
 
 export const UNITS_PER_EM = 1000;
 
@@ -27,20 +27,20 @@ function applyTransform(transform, attribute) {
 /** The contour runs counterclockwise like the font's, so that an overlap with a glyph is filled rather than cancelled. */
 function drawRectangle({ x, y, scale }, left, bottom, width, height) {
   const [scaledWidth, scaledHeight] = [Math.round(width * scale), Math.round(height * scale)];
-  const corner = `${Math.round(x + left * scale)} ${Math.round(y - bottom * scale)}`;
-  return `M${corner}h${scaledWidth}v${-scaledHeight}h${-scaledWidth}z`;
+  const outline = `h${scaledWidth}v${-scaledHeight}h${-scaledWidth}z`;
+  return { x: x + left * scale, y: y - bottom * scale, outline };
 }
 
 function drawRect({ attributes }, transform) {
   const [x, y, width, height] = ['x', 'y', 'width', 'height'].map((name) => Number(attributes[name] ?? 0));
-  if (attributes.fill !== 'none') return drawRectangle(transform, x, y, width, height);
+  if (attributes.fill !== 'none') return [drawRectangle(transform, x, y, width, height)];
   const thickness = Number(attributes['stroke-width']);
   return [
     drawSegment(transform, [x, y, x + width, y], thickness),
     drawSegment(transform, [x, y + height, x + width, y + height], thickness),
     drawSegment(transform, [x, y, x, y + height], thickness),
     drawSegment(transform, [x + width, y, x + width, y + height], thickness),
-  ].join('');
+  ];
 }
 
 /** Draws a horizontal or vertical stroke with square caps. */
@@ -63,16 +63,20 @@ function drawExtender({ attributes, children: [glyph] }, transform) {
   return drawRectangle(transform, x + left, y, right - left, height);
 }
 
-function drawShape(element, transform) {
+function drawGlyph({ attributes }, { x, y, scale }) {
+  return { x, y, outline: getOutline(attributes.d, scale) };
+}
+
+function drawShapes(element, transform) {
   switch (element.kind) {
     case 'path':
-      return element.attributes.d ? placeOutline(element.attributes.d, transform) : '';
+      return element.attributes.d ? [drawGlyph(element, transform)] : [];
     case 'rect':
       return drawRect(element, transform);
     case 'line':
-      return drawLine(element, transform);
+      return [drawLine(element, transform)];
     case 'svg':
-      return drawExtender(element, transform);
+      return [drawExtender(element, transform)];
     case 'text':
       throw new Error(`The math font has no glyph for "${element.children[0].value}"`);
     default:
@@ -84,15 +88,18 @@ function createBox({ x, y, scale }, { w, h, d }) {
   return { x: x / UNITS_PER_EM, y: y / UNITS_PER_EM, width: w * scale, ascent: h * scale, depth: d * scale, scale };
 }
 
-/** Flattens the output of renderSvg to one path per role and a box per id. Throws on an unsupported element. */
+/**
+ * Flattens the output of renderSvg to shapes and a box per id, or throws on an unsupported element. A shape is
+ * { role, x, y, outline }, in UNITS_PER_EM, where outline is path data relative to x and y.
+ */
 export function flattenSvg(rootElement, marks) {
-  const shapesByRole = { [BASE_ROLE]: [] };
+  const shapes = [];
   const boxes = {};
 
   function visitElement(element, parentTransform, parentRole) {
     const transform = applyTransform(parentTransform, element.attributes.transform);
     if (element.kind !== 'g') {
-      (shapesByRole[parentRole] ??= []).push(drawShape(element, transform));
+      for (const shape of drawShapes(element, transform)) shapes.push({ ...shape, role: parentRole });
       return;
     }
     const mark = marks.get(element);
@@ -101,6 +108,5 @@ export function flattenSvg(rootElement, marks) {
   }
 
   visitElement(rootElement, { x: 0, y: 0, scale: 1 }, BASE_ROLE);
-  const paths = Object.entries(shapesByRole).map(([role, shapes]) => ({ role, d: shapes.join('') }));
-  return { paths: paths.filter(({ d }) => d !== ''), boxes };
+  return { shapes, boxes };
 }

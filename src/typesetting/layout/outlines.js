@@ -36,13 +36,13 @@ function createRelativeOutline(pathData, scale) {
   return outline;
 }
 
-/** Returns the path data of a glyph under transform. The outline is converted once per size. */
-export function placeOutline(pathData, { x, y, scale }) {
+/** Returns the relative outline of a glyph at scale. It is converted once per size. */
+export function getOutline(pathData, scale) {
   if (!outlinesByGlyph.has(pathData)) outlinesByGlyph.set(pathData, new Map());
   const outlinesBySize = outlinesByGlyph.get(pathData);
   const size = Math.round(scale * 100);
   if (!outlinesBySize.has(size)) outlinesBySize.set(size, createRelativeOutline(pathData, size / 100));
-  return `M${Math.round(x)} ${Math.round(y)}${outlinesBySize.get(size)}`;
+  return outlinesBySize.get(size);
 }
 
 /** Returns the smallest and the largest x of a glyph. */

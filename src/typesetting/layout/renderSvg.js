@@ -21,10 +21,10 @@ const TEX_CLASSES = {
 // TeX's second-level scripts, at half size, are illegible on a phone.
 const MIN_SCRIPT_SIZE = '0.6em';
 
-/** Hands the measured nodes to the caller, since MathJax discards them after each formula. */
+/** Skips the outer svg element, and hands over the measured nodes, which MathJax discards after each formula. */
 class MeasuringSvgOutput extends SVG {
   processMath(rootWrapper, container) {
-    super.processMath(rootWrapper, container);
+    rootWrapper.toSVG([container]);
     Object.assign(this.math.outputData, { rootWrapper, wrappers: this.nodeMap });
   }
 }
@@ -32,7 +32,7 @@ class MeasuringSvgOutput extends SVG {
 const adaptor = liteAdaptor();
 const nodeFactory = new MmlFactory();
 const output = new MeasuringSvgOutput({ fontData: MathJaxTexFont, fontCache: 'none', linebreaks: { inline: false } });
-const mathDocument = new HTMLDocument(adaptor.document, adaptor, { OutputJax: output });
+const mathDocument = new HTMLDocument(adaptor.createDocument(), adaptor, { OutputJax: output });
 
 function createMathMlNode(node, markedNodes) {
   const children =
@@ -52,13 +52,13 @@ function createMathMlNode(node, markedNodes) {
  * Runs MathJax on tree. Returns the SVG element of the formula, its size in em, and a map from the element of each
  * node that has an id or a role to { id, role, size }.
  */
-export function renderSvg(tree, isDisplay) {
+export function renderSvg(tree, { isDisplay, isCramped }) {
   const markedNodes = [];
   const item = new HTMLMathItem('', null, isDisplay);
   item.setMetrics(16, 8, 1e6, 1);
   const attributes = { display: isDisplay ? 'block' : 'inline', scriptminsize: MIN_SCRIPT_SIZE };
   item.root = nodeFactory.create('math', attributes, [createMathMlNode(tree, markedNodes)]);
-  item.root.setInheritedAttributes({}, isDisplay, 0, false);
+  item.root.setInheritedAttributes({}, isDisplay, 0, isCramped);
   output.typeset(item, mathDocument);
 
   const { rootWrapper, wrappers } = item.outputData;
