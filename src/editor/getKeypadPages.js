@@ -22,8 +22,14 @@ const SECOND_PAGE_KEYS = [
   ...['plusMinus', 'factorial', 'times', 'divide', 'x', 'y'],
 ];
 
-/** Keys of the first page that are repeated where the second page has room. */
-const REPEATED_KEYS = ['minus', 'leftParenthesis', 'rightParenthesis', 'plus'];
+/** Keys of the first page that are repeated on the second, indexed by its number of spare positions. */
+const REPEATED_KEYS = [
+  [],
+  ['plus'],
+  ['minus', 'plus'],
+  ['leftParenthesis', 'rightParenthesis', 'plus'],
+  ['minus', 'leftParenthesis', 'rightParenthesis', 'plus'],
+];
 
 function excludeKeys(keyIds, grid) {
   const placedKeyIds = grid.flat();
@@ -84,7 +90,7 @@ function createSecondPage(item, letters, isCompact, firstPage) {
   const grid = [createTopRow('back'), createFreeRow(), createFreeRow(), createFreeRow(), bottomRow];
   const keyIds = excludeKeys([...letters, ...(item.keys ?? []), ...SECOND_PAGE_KEYS], firstPage);
   const spareCount = grid.flat().filter((keyId) => keyId === FREE).length - keyIds.length;
-  return fillGrid(grid, [...keyIds, ...REPEATED_KEYS.slice(REPEATED_KEYS.length - Math.max(0, spareCount))]);
+  return fillGrid(grid, [...keyIds, ...REPEATED_KEYS[Math.max(0, spareCount)]]);
 }
 
 /**

@@ -13,8 +13,13 @@ function createLayout(keyId) {
   return layoutMathTree(keyId === 'logBase' ? createScripts(name, { subscript: createPlaceholder() }) : name);
 }
 
+/** On a key a placeholder is part of the face, so it has the color of the other glyphs. */
+function removeRoles(layout) {
+  return { ...layout, paths: [{ role: 'base', d: layout.paths.map(({ d }) => d).join('') }] };
+}
+
 /** Returns the layout of what keyId inserts, for the face of its key. A logarithm is shown without its parenthesis. */
 export function layoutKeyFace(keyId) {
-  if (!layouts.has(keyId)) layouts.set(keyId, createLayout(keyId));
+  if (!layouts.has(keyId)) layouts.set(keyId, removeRoles(createLayout(keyId)));
   return layouts.get(keyId);
 }

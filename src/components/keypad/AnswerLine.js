@@ -7,7 +7,7 @@ import { layoutKeyFace, speakRow } from '../../editor';
 import { speakMath, typesetMath } from '../../typesetting';
 import EditableMath from './EditableMath';
 
-const LINE_BOX = { minHeight: 56, padding: 16 };
+const LINE_BOX = { minHeight: 56, paddingX: 16, paddingY: 8 };
 
 /** A one-cell answer after its optional prefix, a MathString. Without onMoveCaret the line is read-only. */
 export default function AnswerLine({ state: { cells, caret }, prefix, onMoveCaret }) {

@@ -1,7 +1,6 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { CARET_EXTENT, findCaretPosition, findNearestCaret, layoutCell } from '../../editor';
 import { MathGlyphs } from '../math';
@@ -14,6 +13,7 @@ const MIN_EXTENT = { ascent: 0.95, depth: 0.4 };
 
 /** Taller math is scaled down, so that the field never pushes the keypad off the screen. */
 const MAX_MATH_HEIGHT = 104;
+const MAX_FONT_SCALE = 1.5;
 
 const PREFIX_GAP_EM = 0.28;
 const NO_PREFIX = [];
@@ -28,7 +28,7 @@ function measureLine(layouts, preferredSize) {
 
 /**
  * One cell of an answer, typeset after prefixLayouts. It shows caret unless that is null, and calls onMoveCaret, if
- * given, with the caret nearest to a tap. box is { minHeight, padding } in points.
+ * given, with the caret nearest to a tap. box is { minHeight, paddingX, paddingY } in points.
  */
 function EditableMath({
   cell,
@@ -41,14 +41,14 @@ function EditableMath({
   prefixLayouts = NO_PREFIX,
 }) {
   const { i18n } = useTranslation();
-  const { spacing } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const layout = useMemo(() => layoutCell(cell, cellIndex, i18n.language), [cell, cellIndex, i18n.language]);
 
   const layouts = [...prefixLayouts, layout];
-  const { size, ascent, height } = measureLine(layouts, preferredSize);
-  const verticalPadding = Math.max(spacing.xs, (box.minHeight - height) / 2);
+  const { size, ascent, height } = measureLine(layouts, preferredSize * Math.min(fontScale, MAX_FONT_SCALE));
+  const verticalPadding = Math.max(box.paddingY, (box.minHeight - height) / 2);
   const baseline = verticalPadding + ascent;
-  const originX = prefixLayouts.reduce((x, { width }) => x + (width + PREFIX_GAP_EM) * size, box.padding);
+  const originX = prefixLayouts.reduce((x, { width }) => x + (width + PREFIX_GAP_EM) * size, box.paddingX);
 
   const position = caret && findCaretPosition(layout, caret);
   const caretX = position ? originX + position.x * size : undefined;
@@ -62,6 +62,7 @@ function EditableMath({
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0 }}
       contentContainerStyle={{ flexGrow: 1 }}
       {...scrollProps}
     >
@@ -74,7 +75,7 @@ function EditableMath({
           flexDirection: 'row',
           gap: PREFIX_GAP_EM * size,
           height: height + 2 * verticalPadding,
-          paddingHorizontal: box.padding,
+          paddingHorizontal: box.paddingX,
           pointerEvents: 'box-only',
         }}
       >

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 
 import { getGlyph, layoutKeyFace } from '../../editor';
 import { MathGlyphs } from '../math';
-import { AppText, Icon } from '../ui';
+import { Icon } from '../ui';
 
 const ICONS = {
   more: 'ellipsis-horizontal',
@@ -12,32 +12,35 @@ const ICONS = {
   backspace: 'backspace-outline',
 };
 
-const TEXT_KEY_IDS = [
-  ...'0123456789',
-  ...['decimal', 'separator', 'plus', 'minus', 'times', 'divide', 'equals', 'less', 'greater', 'factorial'],
-  ...['leftParenthesis', 'rightParenthesis', 'leftBracket', 'rightBracket', 'leftBrace', 'rightBrace'],
+const BRACKET_KEY_IDS = [
+  'leftParenthesis',
+  'rightParenthesis',
+  'leftBracket',
+  'rightBracket',
+  'leftBrace',
+  'rightBrace',
 ];
 
-const MATH_SIZE = 19;
-const FRACTION_SIZE = 13;
+/** Digits and brackets are set in the interface font, and so are these small symbols, at a larger size. */
+const SMALL_SYMBOL_KEY_IDS = ['decimal', 'separator', 'plus', 'minus', 'times', 'divide'];
 
-/** Keys have a fixed size, so their text grows only this far with the system's text size. */
-const MAX_FONT_SCALE = 1.3;
+const SIZES = { text: 21, smallSymbol: 26, pageSwitch: 16, icon: 22, math: 20, fraction: 13 };
+
+/** A key has a fixed size, so its face does not follow the system's text size. */
+const FaceText = styled.Text.attrs({ allowFontScaling: false })`
+  font-family: ${({ theme }) => theme.fonts.semibold};
+  font-size: ${({ $size }) => $size}px;
+  color: ${({ theme }) => theme.colors.text};
+`;
 
 export default function KeyFace({ keyId }) {
   const { i18n } = useTranslation();
-  const { fonts } = useTheme();
-  if (keyId in ICONS) return <Icon name={ICONS[keyId]} size={22} />;
-  if (keyId !== 'back' && !TEXT_KEY_IDS.includes(keyId)) {
-    return <MathGlyphs layout={layoutKeyFace(keyId)} size={keyId === 'fraction' ? FRACTION_SIZE : MATH_SIZE} />;
+  if (keyId in ICONS) return <Icon name={ICONS[keyId]} size={SIZES.icon} />;
+  if (keyId === 'back') return <FaceText $size={SIZES.pageSwitch}>123</FaceText>;
+
+  const isSmallSymbol = SMALL_SYMBOL_KEY_IDS.includes(keyId);
+  if (isSmallSymbol || BRACKET_KEY_IDS.includes(keyId) || /^\d$/.test(keyId)) {
+    return <FaceText $size={isSmallSymbol ? SIZES.smallSymbol : SIZES.text}>{getGlyph(keyId, i18n.language)}</FaceText>;
   }
-  return (
-    <AppText
-      variant={keyId === 'back' ? 'heading' : 'title'}
-      style={{ fontFamily: fonts.semibold }}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-    >
-      {keyId === 'back' ? '123' : getGlyph(keyId, i18n.language)}
-    </AppText>
-  );
+  return <MathGlyphs layout={layoutKeyFace(keyId)} size={keyId === 'fraction' ? SIZES.fraction : SIZES.math} />;
 }

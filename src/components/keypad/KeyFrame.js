@@ -20,10 +20,10 @@ const Cap = styled.View`
 
 /** The touch target and cap of a key. color is a colors key. */
 export default function KeyFrame({ color, children, ...touchableProps }) {
-  const { shadows } = useTheme();
+  const { colors } = useTheme();
   return (
     <Target {...touchableProps}>
-      <Cap $color={color} style={{ boxShadow: shadows.card }}>
+      <Cap $color={color} style={{ boxShadow: `0 1px 0 ${colors.border}` }}>
         {children}
       </Cap>
     </Target>

@@ -4,7 +4,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { speakRow, splitMatrixRows } from '../../editor';
 import EditableMath from './EditableMath';
 
-const CELL_BOX = { minHeight: 42, padding: 8 };
+const CELL_BOX = { minHeight: 42, paddingX: 8, paddingY: 3 };
 const MAX_CELL_WIDTH = 88;
 const BRACKET_THICKNESS = 1.5;
 
@@ -13,7 +13,7 @@ const Matrix = styled.View`
   align-self: center;
   width: 100%;
   max-width: ${({ theme, $columnCount }) => $columnCount * MAX_CELL_WIDTH + theme.spacing.xxl}px;
-  padding: ${({ theme }) => theme.spacing.sm}px;
+  padding: ${({ theme: { spacing } }) => `${spacing.xs}px ${spacing.sm}px`};
 `;
 
 const Bracket = styled.View`
