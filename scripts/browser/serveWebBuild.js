@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { createServer } from 'node:http';
@@ -6,14 +5,12 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
+import { runExpo } from '../runExpo';
+
 /** Exports the web build of the Expo project in projectDirectory and serves it on loopback. Returns { url, close }. */
 export async function serveWebBuild(projectDirectory) {
   const outputDirectory = path.resolve(projectDirectory, 'dist', `web-${process.pid}`);
-  execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', projectDirectory, '--platform', 'web', '--output-dir', outputDirectory],
-    { env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1' }, stdio: ['ignore', 'ignore', 'inherit'] },
-  );
+  runExpo(['export', projectDirectory, '--platform', 'web', '--output-dir', outputDirectory]);
 
   const server = createServer(sirv(outputDirectory, { dotfiles: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');

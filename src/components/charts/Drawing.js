@@ -44,7 +44,7 @@ export default function Drawing({ drawing: { width, height, layers, captions }, 
 
   return (
     <View>
-      <Svg width={Math.ceil(width * scale)} height={Math.ceil(height * scale)}>
+      <Svg width={Math.round(width * scale)} height={Math.round(height * scale)}>
         <G transform={`scale(${scale})`} strokeLinecap="round" strokeLinejoin="round">
           {layers.map((layer, index) => (layer.type === 'label' ? renderLabel : renderShape)(layer, theme, index))}
         </G>

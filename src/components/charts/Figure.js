@@ -1,20 +1,21 @@
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { useWindowDimensions } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
 
 import { layoutFigure } from '../../figures';
 import { translateMessage } from '../../locales';
 import { speakText } from '../../typesetting';
 import Drawing from './Drawing';
 
-/** The width of a card's content on a common phone, used until the container is measured. */
-const ESTIMATED_WIDTH = 326;
-
 /** A graph, number line, sign chart or division, centered in its parent's width. Only a graph adapts to maxHeight. */
 function Figure({ figure, maxHeight }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
-  const [width, setWidth] = useState(ESTIMATED_WIDTH);
+  const { sizes, spacing } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
+  // Until it is measured, the width is that of a prompt card's content: the screen less its margins and the padding.
+  const [width, setWidth] = useState(Math.min(windowWidth, sizes.maxContentWidth) - 4 * spacing.lg);
   const drawing = useMemo(
     () => layoutFigure(figure, { width, maxHeight, language }),
     [figure, width, maxHeight, language],

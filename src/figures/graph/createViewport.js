@@ -11,8 +11,8 @@ const MARGIN = 4;
 const TICK_LABEL_MARGIN = 12;
 
 /**
- * Fits a graph into width and maxHeight with one unitLength for both axes. Returns its size, the visible frame in
- * graph units, and toCanvas, which converts a point from graph units to points.
+ * Centers a graph in width and fits it to maxHeight, with one unitLength for both axes. Returns the canvas size, the
+ * visible frame in graph units, and toCanvas, which converts a point from graph units to points.
  */
 export function createViewport({ xRange: [xMin, xMax], yRange: [yMin, yMax] }, { width, maxHeight = Infinity }) {
   const inset = MARGIN + FRAME_PADDING;
@@ -23,13 +23,14 @@ export function createViewport({ xRange: [xMin, xMax], yRange: [yMin, yMax] }, {
     (width - left - inset) / (xMax - xMin),
     Math.max(MIN_UNIT_LENGTH, (maxHeight - inset - bottom) / (yMax - yMin)),
   );
+  const spareWidth = width - left - inset - (xMax - xMin) * unitLength;
   const padding = FRAME_PADDING / unitLength;
 
   return {
-    width: left + (xMax - xMin) * unitLength + inset,
+    width,
     height: inset + (yMax - yMin) * unitLength + bottom,
     unitLength,
     frame: { xMin: xMin - padding, xMax: xMax + padding, yMin: yMin - padding, yMax: yMax + padding },
-    toCanvas: ([x, y]) => [left + (x - xMin) * unitLength, inset + (yMax - y) * unitLength],
+    toCanvas: ([x, y]) => [left + spareWidth / 2 + (x - xMin) * unitLength, inset + (yMax - y) * unitLength],
   };
 }

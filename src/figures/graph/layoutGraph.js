@@ -3,7 +3,7 @@ import { createArrowhead, createDot, createLines, createPolygon, getDistance, in
 import { getRegionCorners } from './clipping';
 import { createViewport } from './createViewport';
 import { layoutAxes } from './layoutAxes';
-import { createObstacle, DIRECTIONS, placeLabels, positionBeside } from './placeLabels';
+import { createLabelObstacle, createObstacle, DIRECTIONS, placeLabels, positionBeside } from './placeLabels';
 import { traceCurve } from './traceCurve';
 
 /** In drawing order, back to front. A label pays coverCost for each sample of the curve that it covers. */
@@ -16,6 +16,8 @@ const CURVE_STYLES = {
 const DASHES = [5, 6];
 const LABEL_SIZE = 15;
 const DOT_CLEARANCE = 4;
+const AXIS_COVER_COST = 2;
+const TICK_LABEL_COVER_COST = 20;
 const SAMPLE_SPACING = 4;
 
 /** Positions along a curve for its label, as fractions of its length, by preference. */
@@ -92,6 +94,22 @@ function layoutPoint({ x, y, isOpen, style = 'primary', label: math }, { toCanva
   };
 }
 
+/** The labels of points and curves choose first. An axis label moves aside for them, or is omitted. */
+function layoutLabels(pointsAndCurves, axes, canvas) {
+  const obstacles = [
+    ...pointsAndCurves.flatMap((part) => part.obstacles),
+    ...axes.flatMap(({ line }) => sampleEvenly(line)).map((sample) => createObstacle(sample, 0, AXIS_COVER_COST)),
+  ];
+  const axisCandidateLists = axes.flatMap(({ candidateLists }) => candidateLists);
+  const annotations = placeLabels(
+    pointsAndCurves.map(({ candidates }) => candidates).filter(({ length }) => length > 0),
+    [...obstacles, ...axisCandidateLists.map(([label]) => createLabelObstacle(label, TICK_LABEL_COVER_COST))],
+    canvas,
+  );
+  const axisObstacles = [...obstacles, ...annotations.map((label) => createLabelObstacle(label))];
+  return [...placeLabels(axisCandidateLists, axisObstacles, canvas, { isOptional: true }), ...annotations];
+}
+
 export function layoutGraph(figure, options) {
   const viewport = createViewport(figure, options);
   const axes = layoutAxes(figure, viewport);
@@ -106,22 +124,13 @@ export function layoutGraph(figure, options) {
     }),
   );
 
-  const obstacles = [
-    ...[...points, ...curves].flatMap((part) => part.obstacles),
-    ...axes.flatMap(({ line }) => sampleEvenly(line)).map((sample) => createObstacle(sample, 0, 1)),
-  ];
-  const candidateLists = [
-    ...axes.flatMap((axis) => axis.candidateLists),
-    ...[...points, ...curves].map(({ candidates }) => candidates).filter(({ length }) => length > 0),
-  ];
-
   return {
     width: viewport.width,
     height: viewport.height,
     layers: [
       ...axes.flatMap(({ grid }) => grid),
       ...[...axes, ...curves].flatMap(({ shapes }) => shapes),
-      ...placeLabels(candidateLists, obstacles, viewport),
+      ...layoutLabels([...points, ...curves], axes, viewport),
       // The translucent regions cover the labels, so that their white halos are tinted too.
       ...regions,
       ...points.map(({ dot }) => dot),

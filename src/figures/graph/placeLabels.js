@@ -1,11 +1,8 @@
 import { positionLabel } from '../labels';
 
 const CLEARANCE = 2;
-const BOX_OVERLAP_COST = 100;
-const OUTSIDE_COST = 1000;
-
-/** Each later candidate costs this much more, so that the earliest of the free candidates wins. */
-const PREFERENCE_COST = 0.01;
+const BOX_OVERLAP_COST = 1000;
+const OUTSIDE_COST = 10000;
 
 /** In the order that labels of points and curves prefer. */
 export const DIRECTIONS = {
@@ -51,16 +48,37 @@ export function createObstacle([x, y], radius, cost = BOX_OVERLAP_COST) {
   return { left: x - radius, top: y - radius, right: x + radius, bottom: y + radius, cost };
 }
 
+/** Returns the first of the candidates that cost least. */
+function chooseCandidate(candidates, obstacles, canvas) {
+  let best = { cost: Infinity };
+  for (const label of candidates) {
+    const cost = getCost(label, obstacles, canvas);
+    if (cost === 0) {
+      return { label, cost };
+    }
+    best = cost < best.cost ? { label, cost } : best;
+  }
+  return best;
+}
+
+export function createLabelObstacle(label, cost = BOX_OVERLAP_COST) {
+  return { ...label, cost };
+}
+
 /**
  * Chooses, from each list of positioned labels in candidateLists, the one that stays in the canvas and covers the least
- * of the obstacles and of the labels chosen before it.
+ * of the obstacles and of the labels chosen before it. With isOptional, a label is omitted rather than put on a point
+ * or on another label.
  */
-export function placeLabels(candidateLists, obstacles, canvas) {
+export function placeLabels(candidateLists, obstacles, canvas, { isOptional = false } = {}) {
   const labels = [];
+  const allObstacles = [...obstacles];
   for (const candidates of candidateLists) {
-    const allObstacles = [...obstacles, ...labels.map((label) => ({ ...label, cost: BOX_OVERLAP_COST }))];
-    const costs = candidates.map((label, index) => getCost(label, allObstacles, canvas) + index * PREFERENCE_COST);
-    labels.push(candidates[costs.indexOf(Math.min(...costs))]);
+    const { label, cost } = chooseCandidate(candidates, allObstacles, canvas);
+    if (!isOptional || cost < BOX_OVERLAP_COST) {
+      labels.push(label);
+      allObstacles.push(createLabelObstacle(label));
+    }
   }
   return labels;
 }
