@@ -1,7 +1,9 @@
 import { LANGUAGES, splitMathSegments } from '../../../src/locales';
 import { parseFormula } from '../../../src/typesetting/formula/parseFormula';
+import { memoize } from '../../../src/typesetting/memoize';
 import { getDisplayedMath, getMessages, renderMessage } from './itemContent';
 
+const CACHE_SIZE = 20_000;
 const MATH_WORD_PATTERN = /nthRoot|sqrt|cbrt|abs|log|ln|inf|and|sum|binom|system|piecewise|det|augmented|overline/g;
 
 const MATH_RULES = [
@@ -49,6 +51,16 @@ function* findMessageFaults(message, language) {
   else for (const fault of findSentenceFaults(text)) yield `${message.key} (${language}) ${fault}`;
 }
 
+// Most messages and many lines recur from seed to seed.
+const getMessageFaults = memoize(
+  (message) => LANGUAGES.flatMap((language) => [...findMessageFaults(message, language)]),
+  CACHE_SIZE,
+);
+const getLineFaults = memoize(
+  (math, isStatement) => [...findFormulaFaults(math, isStatement ? MATH_RULES : [...MATH_RULES, ...TIDINESS_RULES])],
+  CACHE_SIZE,
+);
+
 /** A solver may use a prompt's values only because the learner sees every one of them. */
 function* findHiddenValues({ text }) {
   const templates = renderMessage(text, 'en')
@@ -65,12 +77,9 @@ function* findHiddenValues({ text }) {
 export function findTextFaults(item) {
   const { promptLines, answers, stepLines } = getDisplayedMath(item);
   const isStatement = item.mode === 'truefalse';
-  const lineRules = isStatement ? MATH_RULES : [...MATH_RULES, ...TIDINESS_RULES];
   return [
-    ...[...promptLines, ...answers, ...stepLines].flatMap((math) => [...findFormulaFaults(math, lineRules)]),
-    ...getMessages(item).flatMap((message) =>
-      LANGUAGES.flatMap((language) => [...findMessageFaults(message, language)]),
-    ),
+    ...[...promptLines, ...answers, ...stepLines].flatMap((math) => getLineFaults(math, isStatement)),
+    ...getMessages(item).flatMap((message) => getMessageFaults(message)),
     ...(isStatement ? [] : findHiddenValues(item.prompt)),
   ];
 }
