@@ -3,8 +3,7 @@ import styled from 'styled-components/native';
 
 import { getSubtopic } from '../../content';
 import useIsShortScreen from '../../hooks/useIsShortScreen';
-import { MathText } from '../math';
-import { Column, IconButton, Pill, Row } from '../ui';
+import { AppText, Column, IconButton, Pill, Row } from '../ui';
 import DifficultyBars from './DifficultyBars';
 import SessionHeader from './SessionHeader';
 
@@ -23,9 +22,9 @@ export default function ExerciseHeader({ item, onOpenRule, ...sessionHeaderProps
       <SessionHeader {...sessionHeaderProps} action={isShortScreen && <IconButton color="primary" {...ruleProps} />} />
       <SubtopicRow $gap="md" $isShort={isShortScreen}>
         <Column $fill>
-          <MathText variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
+          <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
             {t(getSubtopic(item.subtopicId).nameKey)}
-          </MathText>
+          </AppText>
         </Column>
         <DifficultyBars difficulty={item.difficulty} />
         {!isShortScreen && <Pill {...ruleProps} />}

@@ -6,7 +6,7 @@ import styled, { useTheme } from 'styled-components/native';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { speakMath, speakText } from '../../typesetting';
 import { MathText } from '../math';
-import { AppText, Button, Icon, Pill, Row, ScrollContent } from '../ui';
+import { ActionBar, Button, Heading, Icon, Pill, Row, ScrollContent } from '../ui';
 import ExpectedAnswer from './ExpectedAnswer';
 import { describeExpectedAnswer, translateFeedback } from './feedbackText';
 import StuckNotice from './StuckNotice';
@@ -32,9 +32,8 @@ const Title = styled(Row)`
   flex-shrink: 1;
 `;
 
-const Actions = styled(Row)`
-  align-items: stretch;
-  padding: ${({ theme: { spacing }, $bottomInset }) => `${spacing.sm}px ${spacing.lg}px ${spacing.lg + $bottomInset}px`};
+const Actions = styled(ActionBar)`
+  flex-direction: row;
 `;
 
 const Action = styled(Button)`
@@ -79,9 +78,9 @@ export default function FeedbackPanel({
         <Row $wrap>
           <Title>
             <Icon name={icon} size={26} color={tone} />
-            <AppText role="heading" variant="title" color={tone} maxFontSizeMultiplier={1.4}>
+            <Heading variant="title" color={tone} maxFontSizeMultiplier={1.4}>
               {title}
-            </AppText>
+            </Heading>
           </Title>
           {isHarderNext && <Pill variant="surface" tone={tone} icon="trending-up" label={t('feedback.harderNext')} />}
         </Row>
@@ -89,7 +88,7 @@ export default function FeedbackPanel({
         {showsAnswer && <ExpectedAnswer item={item} />}
         {suggestion && <StuckNotice suggestion={suggestion} onOpenRule={onOpenRule} />}
       </ScrollContent>
-      <Actions $gap="md" $bottomInset={insets.bottom}>
+      <Actions style={{ marginBottom: insets.bottom }}>
         {item.steps.length > 0 && (
           <Action title={t('actions.showSteps')} variant="outline" tone={tone} onPress={onShowSteps} />
         )}

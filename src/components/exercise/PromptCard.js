@@ -4,7 +4,7 @@ import styled, { useTheme } from 'styled-components/native';
 
 import Figure from '../charts/Figure';
 import { MathText, MathView } from '../math';
-import { AppText, Card, Column } from '../ui';
+import { Card, Column, Heading } from '../ui';
 
 /** The share of the window's height that a figure may take, so that the answer stays on screen. */
 const FIGURE_HEIGHT_RATIO = 0.29;
@@ -28,11 +28,7 @@ function PromptCard({ item, instruction, isLarge = false }) {
   return (
     <Container $isLarge={isLarge}>
       <Column $gap="xs">
-        {instruction && (
-          <AppText role="heading" variant="heading">
-            {instruction}
-          </AppText>
-        )}
+        {instruction && <Heading>{instruction}</Heading>}
         <MathText
           message={item.prompt.text}
           variant={instruction ? 'body' : 'heading'}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getSubtopic } from '../../content';
-import { MathText } from '../math';
-import { Button, Sheet } from '../ui';
+import { AppText, Button, Sheet } from '../ui';
 import RuleText from './RuleText';
 
 export default function RuleSheet({ isVisible, subtopicId, onClose }) {
@@ -14,7 +13,7 @@ export default function RuleSheet({ isVisible, subtopicId, onClose }) {
       footer={<Button title={t('actions.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      <MathText variant="heading">{t(getSubtopic(subtopicId).nameKey)}</MathText>
+      <AppText variant="heading">{t(getSubtopic(subtopicId).nameKey)}</AppText>
       <RuleText subtopicId={subtopicId} />
     </Sheet>
   );

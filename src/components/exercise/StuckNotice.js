@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { getSubtopic } from '../../content';
-import { MathText } from '../math';
 import { AppText, Column, IconCircle, Pill, Row } from '../ui';
 
 const Box = styled(Row)`
@@ -21,9 +20,9 @@ export default function StuckNotice({ suggestion, onOpenRule }) {
       {!isRule && <IconCircle icon="trail-sign-outline" size={40} />}
       <Column $fill>
         <AppText variant="label">{t('stuck.title')}</AppText>
-        <MathText variant="detail" color="textMuted">
+        <AppText variant="detail" color="textMuted">
           {t(`stuck.${suggestion.type}`, { name: t(getSubtopic(suggestion.subtopicId).nameKey) })}
-        </MathText>
+        </AppText>
       </Column>
       {isRule && (
         <Pill icon="bulb-outline" label={t('header.rule')} spokenLabel={t('stuck.readRule')} onPress={onOpenRule} />

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getSubtopic } from '../../content';
-import { speakText } from '../../typesetting';
 import RuleText from '../exercise/RuleText';
-import { MathText } from '../math';
 import { AppText, Button, Card, Column, IconCircle, Row } from '../ui';
 
 /** The summary's suggestion: a prerequisite with a button that opens it, or the rule to read again. */
@@ -21,7 +19,7 @@ export default function ReviewSuggestionCard({ suggestion: { type, subtopicId },
             <AppText variant="detail" color="textMuted">
               {t(`summary.${type}Title`)}
             </AppText>
-            <MathText variant="heading">{name}</MathText>
+            <AppText variant="heading">{name}</AppText>
           </Column>
         </Row>
         {isRule ? (
@@ -29,7 +27,7 @@ export default function ReviewSuggestionCard({ suggestion: { type, subtopicId },
         ) : (
           <Button
             title={t('summary.open')}
-            label={`${t('summary.open')}: ${speakText(name, t)}`}
+            label={`${t('summary.open')}: ${name}`}
             variant="soft"
             size="small"
             onPress={() => onOpenSubtopic(subtopicId)}

@@ -3,8 +3,7 @@ import styled from 'styled-components/native';
 
 import { getSubtopic, getTopic } from '../../content';
 import useAnnouncement from '../../hooks/useAnnouncement';
-import { MathText } from '../math';
-import { AppText, Column, IconCircle } from '../ui';
+import { AppText, Column, Heading, IconCircle } from '../ui';
 import SummaryStars from './SummaryStars';
 
 /** The picture of a session that awards no stars. */
@@ -50,13 +49,13 @@ export default function SummaryHeadline({ sessionParams, summary }) {
       <Column $align="center">
         {stars ? <SummaryStars count={stars.earned} /> : <IconCircle {...BADGES[rating]} size={88} />}
       </Column>
-      <AppText role="heading" variant="display" align="center">
+      <Heading variant="display" align="center">
         {scoreText}
-      </AppText>
+      </Heading>
       <Column $gap="xxs">
-        <MathText variant="bodyStrong" color="textMuted" align="center">
+        <AppText variant="bodyStrong" color="textMuted" align="center">
           {describeSession(t, sessionParams)}
-        </MathText>
+        </AppText>
         <AppText color="textMuted" align="center">
           {remark}
         </AppText>

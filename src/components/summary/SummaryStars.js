@@ -18,7 +18,7 @@ export default function SummaryStars({ count }) {
   const duration = useTheme().durations.medium;
 
   return (
-    <StarRow accessible role="img" aria-label={t('starsOutOf', { earned: count, total: STAR_SIZES.length })}>
+    <StarRow accessible role="img" aria-label={t('starsOutOf', { earned: count, maximum: STAR_SIZES.length })}>
       {STAR_SIZES.map((size, index) => (
         <View key={index}>
           <Icon name="star" size={size} color="border" />

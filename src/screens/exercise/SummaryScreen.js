@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 
 import MissedItemList from '../../components/summary/MissedItemList';
 import ReviewSuggestionCard from '../../components/summary/ReviewSuggestionCard';
 import SolutionSheet from '../../components/exercise/SolutionSheet';
 import SummaryHeadline from '../../components/summary/SummaryHeadline';
 import SummaryStats from '../../components/summary/SummaryStats';
-import { Button, Column, Screen, ScrollContent } from '../../components/ui';
+import { ActionBar, Button, Screen, ScrollContent } from '../../components/ui';
 import { getSubtopic } from '../../content';
 import useDoubleTapGuard from '../../hooks/useDoubleTapGuard';
 import useIsShortScreen from '../../hooks/useIsShortScreen';
 import useSheet from '../../hooks/useSheet';
-
-const Actions = styled(Column)`
-  padding: ${({ theme: { spacing } }) => `${spacing.sm}px ${spacing.lg}px ${spacing.lg}px`};
-`;
 
 /** The result of a finished session. sessionParams are the Exercise route's params that started it. */
 export default function SummaryScreen({ navigation, route }) {
@@ -42,7 +37,7 @@ export default function SummaryScreen({ navigation, route }) {
           <MissedItemList missedItems={summary.missedItems} onOpenItem={solutionSheet.open} />
         )}
       </ScrollContent>
-      <Actions $gap="sm">
+      <ActionBar>
         <Button
           title={t(sessionParams.subtopicId ? 'summary.again' : 'summary.reviewAgain')}
           size={buttonSize}
@@ -54,7 +49,7 @@ export default function SummaryScreen({ navigation, route }) {
           size={buttonSize}
           onPress={guardTap(() => navigation.goBack())}
         />
-      </Actions>
+      </ActionBar>
       {solutionSheet.content && (
         <SolutionSheet
           isVisible={solutionSheet.isVisible}
