@@ -10,3 +10,17 @@ test("typesets under React Native's navigator, which has no appVersion or userAg
     expect(typesetMath('x^2 + 1').width).toBeGreaterThan(0);
   });
 });
+
+test('does not load MathJax until the first layout', () => {
+  const onLoad = jest.fn();
+  jest.isolateModules(() => {
+    jest.doMock('@mathjax/src/js/output/svg.js', () => {
+      onLoad();
+      return jest.requireActual('@mathjax/src/js/output/svg.js');
+    });
+    const { typesetMath } = require('../../src/typesetting');
+    expect(onLoad).not.toHaveBeenCalled();
+    typesetMath('x');
+    expect(onLoad).toHaveBeenCalled();
+  });
+});

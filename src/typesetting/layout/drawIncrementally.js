@@ -26,31 +26,45 @@ function splitIntoPieces(children) {
 }
 
 /**
- * Returns { template, ids, slots }. template is the cache key of a piece: its ids are indices into ids, and both parts
- * of a full-size fraction are empty spaces, to be filled with the drawings in slots.
+ * Returns { template, ids, slots }. template is the cache key of a piece: its ids are indices into ids, and the
+ * full-size contents of its fractions, radicals and brackets are empty spaces, to be filled with the drawings in slots.
  */
 function createTemplate(piece, style) {
   const ids = [];
   const slots = [];
 
-  function createSlot(node, isCramped, role) {
-    const drawing = drawIncrementally(node, { isDisplay: false, isCramped }, role);
+  function createSlot(node, styleChanges, role) {
+    const drawing = drawIncrementally(node, { ...style, ...styleChanges }, role);
     const id = `slot${slots.length}`;
     slots.push({ id, drawing });
     return { ...createSpace(drawing.width, drawing), id };
   }
 
-  function copyNode(node, isFullSize, parentRole) {
-    const role = node.role ?? parentRole;
+  function copyNode(node, copyChildren, parentRole) {
     const id = node.id === undefined ? undefined : ids.push(node.id) - 1;
-    const copyChild = (child, index) =>
-      isFullSize && node.kind === 'mfrac'
-        ? createSlot(child, style.isCramped || index === 1, role)
-        : copyNode(child, isFullSize && node.kind === 'mrow', role);
-    return { ...node, id, children: node.children?.map(copyChild) };
+    return { ...node, id, children: node.children && copyChildren(node, node.role ?? parentRole) };
   }
 
-  return { template: copyNode(piece, style.isDisplay), ids, slots };
+  const copyWhole = (node) => copyNode(node, ({ children }) => children.map(copyWhole));
+
+  function copyWithSlots({ kind, children }, role) {
+    const [first, ...rest] = children;
+    if (kind === 'mfrac' && style.isDisplay) {
+      return [
+        createSlot(first, { isDisplay: false }, role),
+        createSlot(rest[0], { isDisplay: false, isCramped: true }, role),
+      ];
+    }
+    if (kind === 'msqrt' || kind === 'mroot')
+      return [createSlot(first, { isCramped: true }, role), ...rest.map(copyWhole)];
+    if (kind !== 'mrow') return children.map(copyWhole);
+    if (first?.spacing !== 'open' || rest.length < 2)
+      return children.map((child) => copyNode(child, copyWithSlots, role));
+    const closing = rest[rest.length - 1].spacing === 'close' ? [rest.pop()] : [];
+    return [copyWhole(first), createSlot(createRow(rest), {}, role), ...closing.map(copyWhole)];
+  }
+
+  return { template: copyNode(piece, copyWithSlots), ids, slots };
 }
 
 function appendPiece(target, piece, style) {

@@ -77,8 +77,6 @@ function drawShapes(element, transform) {
       return [drawLine(element, transform)];
     case 'svg':
       return [drawExtender(element, transform)];
-    case 'text':
-      throw new Error(`The math font has no glyph for "${element.children[0].value}"`);
     default:
       throw new Error(`Unsupported SVG element <${element.kind}>`);
   }
@@ -97,6 +95,7 @@ export function flattenSvg(rootElement, marks) {
   const boxes = {};
 
   function visitElement(element, parentTransform, parentRole) {
+    if (element.kind === 'text') throw new Error(`The math font has no glyph for "${element.children[0].value}"`);
     const transform = applyTransform(parentTransform, element.attributes.transform);
     if (element.kind !== 'g') {
       for (const shape of drawShapes(element, transform)) shapes.push({ ...shape, role: parentRole });
