@@ -15,6 +15,18 @@ async function failNextSave({ page, t }) {
   await page.getByRole('switch', { name: t('profile:settings.haptics') }).click();
 }
 
+async function throwInExercise({ page, t }) {
+  await page.evaluate(() => {
+    // React reports a caught error to the console, which would fail the capture.
+    console.error = () => {};
+    globalThis.sampleServices.random = null;
+  });
+  await page
+    .getByRole('button', { name: t('home:practiceSubtopic', { name: '' }) })
+    .first()
+    .click();
+}
+
 export default [
   { name: 'first-launch', scenario: 'fresh' },
   { name: 'map' },
@@ -23,7 +35,12 @@ export default [
     name: 'map-university',
     prepare: ({ page, t }) => page.getByRole('tab', { name: t('levels.university') }).click(),
   },
-  { name: 'map-placement', scenario: 'placed', route: 'Map', params: { highlightedSubtopicId: 'function-notation' } },
+  {
+    name: 'map-placement',
+    scenario: 'placed',
+    route: 'Map',
+    params: { highlightedSubtopicId: 'exponential-functions' },
+  },
   { name: 'map-complete', scenario: 'complete' },
   { name: 'topic', route: 'Topic', params: { topicId: 'complex-numbers' } },
   { name: 'topic-subtopic', route: 'Topic', params: { topicId: 'factoring', subtopicId: 'factor-monic-trinomials' } },
@@ -34,6 +51,7 @@ export default [
   { name: 'profile-empty', scenario: 'empty', route: 'Profile' },
   { name: 'reset-dialog', route: 'Profile', prepare: openResetDialog },
   { name: 'save-failed', route: 'Profile', prepare: failNextSave },
+  { name: 'error', prepare: throwInExercise },
   { name: 'credits', route: 'Credits' },
   { name: 'credits-licenses', route: 'Credits', prepare: scrollToText('profile:credits.software') },
 ];

@@ -46,7 +46,7 @@ export default function MapHeader({ onLayout }) {
         <HeroCard
           icon="trophy"
           title={t(`map.${milestone}.title`)}
-          message={t(`map.${milestone}.message`, stars)}
+          message={t(`map.${milestone}.message`)}
           actionTitle={t('map.openReview')}
           onAction={() => navigation.navigate('Review')}
         />

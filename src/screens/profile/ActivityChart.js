@@ -7,11 +7,22 @@ import { useTheme } from 'styled-components/native';
 
 import formatDate from '../../locales/formatDate';
 
-const HEIGHT = 132;
+const HEIGHT = 150;
 const MIN_BAR_HEIGHT = 3;
 
 /** Leaves room for the count above the tallest bar. */
-const HEADROOM_RATIO = 1.15;
+const HEADROOM_RATIO = 1.3;
+
+/** The chart reserves this padding for axes even when they are hidden; negative margins cancel it. */
+const AXIS_PADDING = { top: 18, right: 14, bottom: 12, left: 30 };
+
+const containerStyle = {
+  height: HEIGHT,
+  marginTop: -AXIS_PADDING.top,
+  marginRight: -AXIS_PADDING.right,
+  marginBottom: -AXIS_PADDING.bottom,
+  marginLeft: -AXIS_PADDING.left,
+};
 
 /** days is a list of { date, count } that ends today. */
 export default function ActivityChart({ days }) {
@@ -22,8 +33,8 @@ export default function ActivityChart({ days }) {
     .map(({ date, count }) => `${formatDate(date, 'EEEE', i18n.language)}: ${t('activity.exerciseCount', { count })}`)
     .join(', ');
   const chartTheme = {
-    background: colors.surface,
-    plotBackground: colors.surface,
+    background: colors.transparent,
+    plotBackground: colors.transparent,
     text: colors.text,
     mutedText: colors.textMuted,
     typography: { fontFamily: fonts.semibold, axisLabelSize: typography.caption.fontSize },
@@ -37,7 +48,7 @@ export default function ActivityChart({ days }) {
   }
 
   return (
-    <View style={{ height: HEIGHT }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={containerStyle} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
         <BarChart
           data={days}

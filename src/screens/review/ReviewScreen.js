@@ -16,7 +16,12 @@ export default function ReviewScreen({ navigation }) {
     return (
       <TabScreen title={t('review.title')}>
         <EmptyState icon="shuffle" title={t('review.empty.title')} message={t('review.empty.message')}>
-          <Button title={t('exploreMap')} icon="map-outline" onPress={() => navigation.navigate('Map')} />
+          <Button
+            title={t('exploreMap')}
+            style={{ minWidth: 200 }}
+            icon="map-outline"
+            onPress={() => navigation.navigate('Map')}
+          />
         </EmptyState>
         {timedCard}
       </TabScreen>
