@@ -54,6 +54,12 @@ export function sumGeometricSeries(leadingTerms) {
   return divide(leadingTerms[0], subtract(ONE, ratio));
 }
 
+/** Sums "leadingTerms + ...", whose first term may stand outside the series, as in 0.2 + 0.013 + 0.00013 + ... */
+export function sumEllipsisSeries(leadingTerms) {
+  if (fitsRule(leadingTerms, createGeometricRule(leadingTerms))) return sumGeometricSeries(leadingTerms);
+  return add(leadingTerms[0], sumGeometricSeries(leadingTerms.slice(1)));
+}
+
 /** Reads the digits of "0.2131313..." with the shortest repeating block. Digits that never repeat are a truncation. */
 export function readRepeatingDecimal(text) {
   const [integerDigits, digits] = text.split('.');

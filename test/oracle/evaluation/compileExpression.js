@@ -19,7 +19,12 @@ import {
   UNDEFINED,
   ZERO,
 } from '../arithmetic/numbers';
-import { completeProgression, readRepeatingDecimal, sumGeometricSeries } from '../arithmetic/progressions';
+import {
+  completeProgression,
+  readRepeatingDecimal,
+  sumEllipsisSeries,
+  sumGeometricSeries,
+} from '../arithmetic/progressions';
 import {
   addValues,
   applyBars,
@@ -36,6 +41,7 @@ import { isEllipsis, memoizeByObject } from './nodes';
 
 const CONSTANTS = { i: IMAGINARY_UNIT, e: EULER_NUMBER, pi: createScalar(Math.PI), inf: INFINITY };
 const SERIES_SAMPLE_COUNT = 5;
+const MAX_SUMMATION_LENGTH = 1000;
 const TWO = createScalar(2);
 const TEN = createScalar(10);
 const HUNDRED = createScalar(100);
@@ -73,7 +79,7 @@ function compileFold(entries, compileEntry, combine) {
   if (ellipsisIndex === -1) return evaluators.reduce((left, right) => (point) => combine(left(point), right(point)));
   return (point) => {
     const values = evaluators.map((evaluate) => evaluate(point));
-    if (ellipsisIndex === values.length) return combine === addValues ? sumGeometricSeries(values) : UNDEFINED;
+    if (ellipsisIndex === values.length) return combine === addValues ? sumEllipsisSeries(values) : UNDEFINED;
     return (
       completeProgression(values.slice(0, ellipsisIndex), values.slice(ellipsisIndex))?.reduce(combine) ?? UNDEFINED
     );
@@ -91,7 +97,7 @@ function compileSummation([indexNode, ...operands]) {
     const start = toInteger(evaluateStart(point));
     const end = evaluateEnd(point);
     const length = end === INFINITY ? SERIES_SAMPLE_COUNT : toInteger(end) - start + 1;
-    if (!(length >= 0)) return UNDEFINED;
+    if (!(length >= 0 && length <= MAX_SUMMATION_LENGTH)) return UNDEFINED;
     const terms = Array.from({ length }, (_, offset) =>
       evaluateTerm({ ...point, [indexNode.name]: createScalar(start + offset) }),
     );

@@ -1,4 +1,11 @@
-import { createConjunction, createDisjunction, getAllVariables, getVariables, isChain } from '../evaluation/nodes';
+import {
+  createConjunction,
+  createDisjunction,
+  getAllVariables,
+  getVariables,
+  isChain,
+  isEquality,
+} from '../evaluation/nodes';
 import { holdsWhereDefined, testAtSolutions } from '../solving/findSolutions';
 import { ALWAYS_TRUE } from './normalizeStatement';
 
@@ -10,25 +17,32 @@ function getAssumptions(problem) {
   return [known ?? [], givens.map((given) => problem.normalize(scope.resolveAll(given)))].flat();
 }
 
-function followsFrom(assumption, statement, problem) {
+/** Everything follows from a contradiction, so an equation must follow from one of its parts or restate it. */
+function followsFromContradiction(assumption, statement, isPremise, problem) {
+  if (!isEquality(statement))
+    return !isChain(statement, 'and') || (isPremise && problem.isImplication(statement, assumption));
+  if (isPremise && problem.isImplication(statement, assumption)) return true;
+  return (
+    isChain(assumption, 'and') && assumption.operands.some((part) => followsFrom(part, statement, isPremise, problem))
+  );
+}
+
+function followsFrom(assumption, statement, isPremise, problem) {
   const assumedNames = getVariables(assumption);
   const names = getVariables(statement);
   if (!names.some((name) => assumedNames.includes(name))) return false;
-  const antecedent = problem.restrictToDomain(assumption, statement);
+  const results = testAtSolutions(problem.restrictToDomain(assumption, statement), statement, problem.options);
   // A name that the assumption leaves free ranges over all values, including those where a side is undefined.
-  return names.every((name) => assumedNames.includes(name))
-    ? problem.isImplication(assumption, statement)
-    : holdsWhereDefined(antecedent, statement, problem.options);
+  if (!names.every((name) => assumedNames.includes(name))) return results.includes(true) && !results.includes(false);
+  return results.length > 0
+    ? results.every(Boolean)
+    : followsFromContradiction(assumption, statement, isPremise, problem);
 }
 
-function holdsInProblem(statement, problem) {
-  if (getAssumptions(problem).some((assumption) => followsFrom(assumption, statement, problem))) return true;
+function holdsInProblem(statement, isPremise, problem) {
+  if (getAssumptions(problem).some((assumption) => followsFrom(assumption, statement, isPremise, problem))) return true;
   if (holdsWhereDefined(problem.restrictToDomain(ALWAYS_TRUE, statement), statement, problem.options)) return true;
-  return (
-    isChain(statement, 'and') &&
-    statement.operands.length > 1 &&
-    statement.operands.every((part) => holdsInProblem(part, problem))
-  );
+  return isChain(statement, 'and') && statement.operands.every((part) => holdsInProblem(part, isPremise, problem));
 }
 
 /** Whether consequent holds at the solutions of antecedent that also satisfy an assumption, as in x = 2 => y = 5. */
@@ -50,12 +64,10 @@ export function areRelated(first, second, isEquivalence, problem) {
   const [firstNames, secondNames] = freeNodes.map((node) => getVariables(problem.normalize(node)));
   const isShared = (name) => firstNames.includes(name) && secondNames.includes(name);
   const isBound = (name) => scope.namedValues.has(name) && !isShared(name);
-  if (
-    [...firstNames, ...secondNames].some(isBound) &&
-    compare([first, second].map((node) => scope.resolve(node, isBound)))
-  )
-    return true;
-  return compare(freeNodes);
+  if (![...firstNames, ...secondNames].some(isBound)) return compare(freeNodes);
+  const boundNodes = [first, second].map((node) => scope.resolve(node, isBound));
+  const keepsVariables = boundNodes.every((node) => getVariables(problem.normalize(node)).length > 0);
+  return (keepsVariables && compare(boundNodes)) || compare(freeNodes);
 }
 
 function isValidArrow(first, operator, second, problem) {
@@ -74,14 +86,14 @@ function isValidArrow(first, operator, second, problem) {
 }
 
 /** Whether a statement holds given the problem. */
-export function isValidFact(node, problem) {
+export function isValidFact(node, problem, { isPremise = false } = {}) {
   if (isChain(node, 'arrow')) {
     return node.operators.every((operator, index) =>
       isValidArrow(node.operands[index], operator, node.operands[index + 1], problem),
     );
   }
   const resolved = problem.scope.resolveAll(node);
-  if (holdsInProblem(problem.normalize(resolved), problem)) return true;
+  if (holdsInProblem(problem.normalize(resolved), isPremise, problem)) return true;
   problem.assertNamesBound(resolved);
   return false;
 }

@@ -85,7 +85,9 @@ function isValidTermList({ members }, problem) {
 function isValidMatrixPremise(node, isReducedNext, problem) {
   const expected = problem.getAnswerValue();
   if (!expected || !hasMatrix(expected) || problem.item.answerKind !== 'matrix') {
-    return node.type === 'matrix' ? hasEqualValue(node, null, problem) : isValidFact(node, problem);
+    return node.type === 'matrix'
+      ? hasEqualValue(node, null, problem)
+      : isValidFact(node, problem, { isPremise: true });
   }
   if (node.type === 'matrix' && !isReducedNext) return hasEqualValue(node, null, problem);
   if (node.type === 'matrix' || node.args.length === 1) return areRowEquivalent([node, problem.answer], problem);
@@ -107,7 +109,8 @@ function isValidRowOperation(nodes, index, problem) {
 }
 
 function isValidAssertion(node, steps, index, problem) {
-  if (isStatement(node) && !isRowOperation(node)) return isValidFact(node, problem);
+  const isPremise = steps[index].relation === 'premise';
+  if (isStatement(node) && !isRowOperation(node)) return isValidFact(node, problem, { isPremise });
   if (isRowOperation(node))
     return isValidRowOperation(
       steps.map(({ math }) => parseText(math)),

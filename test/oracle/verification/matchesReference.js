@@ -1,3 +1,5 @@
+import { isUndefined } from '../arithmetic/numbers';
+import { evaluateNode } from '../evaluation/compileExpression';
 import {
   createComparison,
   createConjunction,
@@ -6,6 +8,7 @@ import {
   createVariable,
   getVariables,
   hasImaginaryUnit,
+  isChain,
   isExpression,
   isStatement,
   toNode,
@@ -46,10 +49,18 @@ function matchesValue(node, problem) {
   );
 }
 
+/** A listed solution such as ln(-4) would otherwise just add nothing to the set. */
+function hasUndefinedValue(statement, { isComplex }) {
+  if (!isChain(statement, 'relation')) return statement.operands.some((part) => hasUndefinedValue(part, { isComplex }));
+  const point = { isComplex: isComplex || hasImaginaryUnit(statement) };
+  return statement.operands.some((side) => getVariables(side).length === 0 && isUndefined(evaluateNode(side, point)));
+}
+
 function matchesStatement(node, problem) {
   const expected = getExpectedStatement(problem);
   const actual = problem.normalize(problem.resolveAsStatement(node));
   const { answerKind } = problem.item;
+  if (hasUndefinedValue(actual, problem.options)) return false;
   if (answerKind === 'choice' && node.type === 'tuple' && isStatement(problem.answer))
     return problem.isImplication(actual, expected);
   if (hasImaginaryUnit(actual) && !problem.options.isComplex && !hasImaginaryUnit(expected)) return false;
