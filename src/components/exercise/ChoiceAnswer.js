@@ -13,6 +13,7 @@ import PromptCard from './PromptCard';
 import TruthButtons, { TRUTH_VALUES } from './TruthButtons';
 
 const Content = styled(Column)`
+  flex-grow: 1;
   padding: ${({ theme: { spacing } }) => `${spacing.xs}px ${spacing.lg}px ${spacing.md}px`};
 `;
 
@@ -50,7 +51,7 @@ export default function ChoiceAnswer({ item, feedback, onCheck, onGiveUp }) {
   const [selectedIndex, setSelectedIndex] = useState();
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
-  const selectedRef = useRef(null);
+  const cardsRef = useRef([]);
   const { List, instructionKey, correctIndex, createResponse } = getChoices(item);
 
   function selectChoice(index) {
@@ -58,9 +59,13 @@ export default function ChoiceAnswer({ item, feedback, onCheck, onGiveUp }) {
     setSelectedIndex(index);
   }
 
+  function storeCard(index, card) {
+    cardsRef.current[index] = card;
+  }
+
   // The feedback panel shortens the viewport, which could leave the learner's choice out of view.
   function scrollToSelection({ nativeEvent: { layout: viewport } }) {
-    selectedRef.current?.measureLayout(contentRef.current, (left, top, width, height) => {
+    cardsRef.current[selectedIndex]?.measureLayout(contentRef.current, (left, top, width, height) => {
       const offset = Math.min(top, top + height + spacing.md - viewport.height);
       scrollRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
     });
@@ -68,15 +73,24 @@ export default function ChoiceAnswer({ item, feedback, onCheck, onGiveUp }) {
 
   return (
     <>
-      <ScrollView ref={scrollRef} alwaysBounceVertical={false} onLayout={scrollToSelection}>
+      <ScrollView
+        ref={scrollRef}
+        alwaysBounceVertical={false}
+        contentContainerStyle={{ flexGrow: 1 }}
+        onLayout={scrollToSelection}
+      >
         <Content ref={contentRef} collapsable={false} $gap="md">
-          <PromptCard item={item} instruction={instructionKey && t(instructionKey)} />
+          <PromptCard
+            item={item}
+            instruction={instructionKey && t(instructionKey)}
+            isLarge={item.answerKind === 'boolean'}
+          />
           <List
             options={item.options}
             cards={item.cards}
             selectedIndex={feedback?.isSkipped ? undefined : selectedIndex}
             correctIndex={feedback ? correctIndex : undefined}
-            selectedRef={selectedRef}
+            onCardRef={storeCard}
             onSelect={selectChoice}
           />
           {!feedback && <GiveUpButton onPress={onGiveUp} />}

@@ -5,7 +5,7 @@ import { getChoiceStatus } from './ChoiceCard';
 import StepCard from './StepCard';
 
 /** The steps of a Find error item. The other props are those of OptionList. */
-export default function ErrorStepList({ cards, selectedIndex, correctIndex, selectedRef, onSelect }) {
+export default function ErrorStepList({ cards, selectedIndex, correctIndex, onCardRef, onSelect }) {
   const { t } = useTranslation('exercise');
   const captions = {
     correct: t('error.firstMistake'),
@@ -19,7 +19,7 @@ export default function ErrorStepList({ cards, selectedIndex, correctIndex, sele
         return (
           <StepCard
             key={index}
-            ref={index === selectedIndex ? selectedRef : undefined}
+            ref={(card) => onCardRef?.(index, card)}
             card={card}
             number={index + 1}
             status={status}

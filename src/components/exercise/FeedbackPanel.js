@@ -41,7 +41,7 @@ const Action = styled(Button)`
 `;
 
 function speakExpectedAnswer(t, item) {
-  const { label, text, cards } = describeExpectedAnswer(t, item);
+  const { label, text, math, cards = [{ math }] } = describeExpectedAnswer(t, item);
   return `${label}: ${text ? speakText(text, t) : cards.map((card) => speakMath(card.math, t)).join('; ')}`;
 }
 

@@ -23,9 +23,9 @@ const isMathString = (option) => typeof option === 'string';
 
 /**
  * Four options (MathStrings or Messages) as a list, or as a 2 by 2 grid when all are short.
- * Passing correctIndex shows the result and ends the selection. selectedRef receives the selected card.
+ * Passing correctIndex shows the result and ends the selection. onCardRef(index, card) receives each card's view.
  */
-export default function OptionList({ options, selectedIndex, correctIndex, selectedRef, onSelect }) {
+export default function OptionList({ options, selectedIndex, correctIndex, onCardRef, onSelect }) {
   const { t } = useTranslation();
   const { mathSizes } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -38,7 +38,7 @@ export default function OptionList({ options, selectedIndex, correctIndex, selec
     return (
       <ChoiceCard
         key={index}
-        ref={index === selectedIndex ? selectedRef : undefined}
+        ref={(card) => onCardRef?.(index, card)}
         label={isMathString(option) ? speakMath(option, t) : speakText(translateMessage(t, option), t)}
         status={getChoiceStatus(index, selectedIndex, correctIndex)}
         isTile={isGrid}

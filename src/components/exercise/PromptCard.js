@@ -24,16 +24,13 @@ const Container = styled(Card)`
 function PromptCard({ item, instruction, isLarge = false }) {
   const { mathSizes } = useTheme();
   const { height } = useWindowDimensions();
+  const textAlign = isLarge ? 'center' : 'left';
 
   return (
     <Container $isLarge={isLarge}>
       <Column $gap="xs">
-        {instruction && <Heading>{instruction}</Heading>}
-        <MathText
-          message={item.prompt.text}
-          variant={instruction ? 'body' : 'heading'}
-          align={isLarge ? 'center' : 'left'}
-        />
+        {instruction && <Heading align={textAlign}>{instruction}</Heading>}
+        <MathText message={item.prompt.text} variant={instruction ? 'body' : 'heading'} align={textAlign} />
       </Column>
       {item.prompt.math.map((line, index) => (
         <MathView key={index} math={line} size={isLarge ? LARGE_MATH_SIZE : mathSizes.prompt} align="center" />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
@@ -33,6 +33,7 @@ export default function SortableCardList({ cards, order, correctOrder, header, f
   const playHaptic = useHaptics();
   const [selectedPosition, setSelectedPosition] = useState(null);
   const [isDragging, setIsDragging] = useState(false);
+  const listRef = useRef(null);
   const isLocked = correctOrder !== undefined;
   const liftedStyle = { boxShadow: shadows.raised };
 
@@ -60,6 +61,11 @@ export default function SortableCardList({ cards, order, correctOrder, header, f
   function endDrag({ data }) {
     setIsDragging(false);
     onChange(data);
+  }
+
+  // The feedback panel shortens the list, which could leave only its header in view.
+  function scrollToCards() {
+    if (isLocked) listRef.current?.scrollToEnd({ animated: false });
   }
 
   function getStatus(position, isLifted) {
@@ -102,6 +108,7 @@ export default function SortableCardList({ cards, order, correctOrder, header, f
 
   return (
     <DraggableFlatList
+      ref={listRef}
       data={order}
       keyExtractor={String}
       renderItem={renderCard}
@@ -112,6 +119,7 @@ export default function SortableCardList({ cards, order, correctOrder, header, f
       containerStyle={{ flex: 1 }}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}
+      onContainerLayout={scrollToCards}
       onDragBegin={beginDrag}
       onDragEnd={endDrag}
     />

@@ -33,7 +33,11 @@ export default function StepList({ steps, startMath }) {
     <View>
       {steps.map((step, index) => {
         const isLast = index === steps.length - 1;
-        const previousMath = index === 0 ? startMath : steps[index - 1].math;
+        const previousMath =
+          steps
+            .slice(0, index)
+            .filter(({ isAside }) => !isAside)
+            .pop()?.math ?? startMath;
         return (
           <Step key={index} $gap="md">
             <Column $align="center">

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { getSubtopic } from '../../content';
-import { AppText, Column, IconCircle, Pill, Row } from '../ui';
+import { AppText, Column, Icon, Pill, Row } from '../ui';
 
 const Box = styled(Row)`
   padding: ${({ theme }) => theme.spacing.md}px;
@@ -17,7 +17,7 @@ export default function StuckNotice({ suggestion, onOpenRule }) {
 
   return (
     <Box $gap="md">
-      {!isRule && <IconCircle icon="trail-sign-outline" size={40} />}
+      {!isRule && <Icon name="trail-sign-outline" size={22} color="primary" />}
       <Column $fill>
         <AppText variant="label">{t('stuck.title')}</AppText>
         <AppText variant="detail" color="textMuted">

@@ -6,7 +6,7 @@ import ChoiceCard, { getChoiceStatus } from './ChoiceCard';
 export const TRUTH_VALUES = [true, false];
 
 /** True and False, side by side. The props are those of OptionList, with indices into TRUTH_VALUES. */
-export default function TruthButtons({ selectedIndex, correctIndex, selectedRef, onSelect }) {
+export default function TruthButtons({ selectedIndex, correctIndex, onCardRef, onSelect }) {
   const { t } = useTranslation('exercise');
 
   return (
@@ -14,7 +14,7 @@ export default function TruthButtons({ selectedIndex, correctIndex, selectedRef,
       {TRUTH_VALUES.map((truthValue, index) => (
         <ChoiceCard
           key={index}
-          ref={index === selectedIndex ? selectedRef : undefined}
+          ref={(card) => onCardRef?.(index, card)}
           label={t(`choice.${truthValue}`)}
           status={getChoiceStatus(index, selectedIndex, correctIndex)}
           isTile

@@ -20,7 +20,7 @@ export function translateFeedback(t, { result, hint, explanation, isSkipped }) {
   return { title, detail: hint ? translateHint(t, hint).detail : '' };
 }
 
-/** Returns item's expected answer as a translated label and either text or step cards ({ math, relation }). */
+/** Returns item's expected answer as a translated label and one of text, math or step cards. */
 export function describeExpectedAnswer(t, item) {
   const label = t('exercise:feedback.answer');
   switch (item.answerKind) {
@@ -35,14 +35,12 @@ export function describeExpectedAnswer(t, item) {
       return { label, text: t(`exercise:choice.${item.expected}`) };
     case 'choice': {
       const option = item.options[item.correctOptionIndex];
-      return typeof option === 'string'
-        ? { label, cards: [{ math: option }] }
-        : { label, text: translateMessage(t, option) };
+      return typeof option === 'string' ? { label, math: option } : { label, text: translateMessage(t, option) };
     }
     default:
       return {
         label,
-        cards: [{ math: item.answerPrefix ? `${item.answerPrefix} = ${item.expected}` : item.expected }],
+        math: item.answerPrefix ? `${item.answerPrefix} = ${item.expected}` : item.expected,
       };
   }
 }

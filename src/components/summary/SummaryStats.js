@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import { Row, StatCard } from '../ui';
 
 const MIN_CARD_WIDTH = 136;
+const TREND_ICONS = { [-1]: 'trending-down', 0: 'cellular', 1: 'trending-up' };
 
 const Cards = styled(Row)`
   align-items: stretch;
@@ -25,7 +26,7 @@ export default function SummaryStats({ summary: { score, itemCount, streak, diff
       <StatCard icon="flame" tone="streak" value={formatChange(streak)} label={t('summary.streak')} style={cardStyle} />
       {difficulty ? (
         <StatCard
-          icon={difficulty.after < difficulty.before ? 'trending-down' : 'trending-up'}
+          icon={TREND_ICONS[Math.sign(difficulty.after - difficulty.before)]}
           value={formatChange(difficulty)}
           label={t('summary.difficulty')}
           style={cardStyle}

@@ -16,7 +16,8 @@ export default function SummaryScreen({ navigation, route }) {
   const { t } = useTranslation('exercise');
   const { sessionParams, summary } = route.params;
   const solutionSheet = useSheet();
-  const buttonSize = useIsShortScreen() ? 'small' : 'large';
+  const isShortScreen = useIsShortScreen();
+  const buttonProps = isShortScreen ? { size: 'small', style: { flex: 1 } } : {};
   // These buttons appear where the last item's Next was.
   const guardTap = useDoubleTapGuard({ startsBlocked: true });
 
@@ -31,22 +32,22 @@ export default function SummaryScreen({ navigation, route }) {
     <Screen>
       <ScrollContent>
         <SummaryHeadline sessionParams={sessionParams} summary={summary} />
-        <SummaryStats summary={summary} />
         {summary.suggestion && <ReviewSuggestionCard suggestion={summary.suggestion} onOpenSubtopic={openSubtopic} />}
+        <SummaryStats summary={summary} />
         {summary.missedItems.length > 0 && (
           <MissedItemList missedItems={summary.missedItems} onOpenItem={solutionSheet.open} />
         )}
       </ScrollContent>
-      <ActionBar>
+      <ActionBar style={{ flexDirection: isShortScreen ? 'row-reverse' : 'column' }}>
         <Button
           title={t(sessionParams.subtopicId ? 'summary.again' : 'summary.reviewAgain')}
-          size={buttonSize}
+          {...buttonProps}
           onPress={guardTap(() => navigation.replace('Exercise', sessionParams))}
         />
         <Button
           title={t(returnsToTopic ? 'summary.backToTopic' : 'summary.done')}
           variant="outline"
-          size={buttonSize}
+          {...buttonProps}
           onPress={guardTap(() => navigation.goBack())}
         />
       </ActionBar>

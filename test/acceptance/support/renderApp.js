@@ -5,7 +5,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/hooks/useDoubleTapGuard';
 import { createI18n } from '../../../src/locales';
 import { createFakeServices } from '../../fakes';
 
-const ANIMATION_TIMEOUT_MS = 1000;
+const ANIMATION_TIMEOUT_MS = 400;
 
 export const { t } = createI18n('en');
 
