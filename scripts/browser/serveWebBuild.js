@@ -10,7 +10,7 @@ import { runExpo } from '../runExpo';
 /** Exports the web build of the Expo project in projectDirectory and serves it on loopback. Returns { url, close }. */
 export async function serveWebBuild(projectDirectory) {
   const outputDirectory = path.resolve(projectDirectory, 'dist', `web-${process.pid}`);
-  runExpo(['export', projectDirectory, '--platform', 'web', '--output-dir', outputDirectory]);
+  runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory, projectDirectory]);
 
   const server = createServer(sirv(outputDirectory, { dotfiles: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');

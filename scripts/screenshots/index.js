@@ -19,6 +19,7 @@ const USAGE = `Usage: npm run screenshots -- [options]
                       takes --difficulty <1-5>, --mode <mode> and --seed <number>`;
 
 const OPTIONS = {
+  help: { type: 'boolean' },
   name: { type: 'string', default: '' },
   language: { type: 'string' },
   size: { type: 'string', default: 'phone,small' },
@@ -54,6 +55,10 @@ function listCaptures({ name, language, size, figures, items, difficulty, mode, 
 
 async function captureScreenshots() {
   const { values } = parseArgs({ options: OPTIONS });
+  if (values.help) {
+    console.log(USAGE);
+    return;
+  }
   const captures = listCaptures(values);
   if (captures.length === 0) {
     throw new Error(`No state matches --name "${values.name}".`);
@@ -74,6 +79,6 @@ async function captureScreenshots() {
 }
 
 captureScreenshots().catch((error) => {
-  console.error(`${error.message}\n\n${USAGE}`);
+  console.error(`${error.message}\nFor the options, run: npm run screenshots -- --help`);
   process.exitCode = 1;
 });
