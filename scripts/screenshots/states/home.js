@@ -1,13 +1,23 @@
-function scrollToText(key) {
-  return ({ page, t }) =>
-    page
-      .getByText(t(key), { exact: true })
-      .last()
-      .evaluate((element) => element.scrollIntoView());
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
 }
 
-async function openResetDialog({ page, t }) {
-  await page.getByRole('button', { name: t('profile:reset.action') }).click();
+function scrollToHeading(page, name) {
+  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+}
+
+/** The topic glyphs draw after the Map's first frame. */
+function waitForGlyphs({ page }) {
+  return page.locator('svg').first().waitFor();
+}
+
+function openCredits({ page, t }) {
+  return clickButton(page, t('profile:credits.title'));
+}
+
+async function openLicenses({ page, t }) {
+  await openCredits({ page, t });
+  await scrollToHeading(page, t('profile:credits.software'));
 }
 
 async function failNextSave({ page, t }) {
@@ -21,16 +31,13 @@ async function throwInExercise({ page, t }) {
     console.error = () => {};
     globalThis.sampleServices.random = null;
   });
-  await page
-    .getByRole('button', { name: t('home:practiceSubtopic', { name: '' }) })
-    .first()
-    .click();
+  await clickButton(page, t('home:practiceSubtopic', { name: '' }));
 }
 
 export default [
   { name: 'first-launch', scenario: 'fresh' },
-  { name: 'map' },
-  { name: 'map-empty', scenario: 'empty' },
+  { name: 'map', prepare: waitForGlyphs },
+  { name: 'map-empty', scenario: 'empty', prepare: waitForGlyphs },
   {
     name: 'map-university',
     prepare: ({ page, t }) => page.getByRole('tab', { name: t('levels.university') }).click(),
@@ -41,17 +48,25 @@ export default [
     route: 'Map',
     params: { highlightedSubtopicId: 'exponential-functions' },
   },
-  { name: 'map-complete', scenario: 'complete' },
-  { name: 'topic', route: 'Topic', params: { topicId: 'complex-numbers' } },
-  { name: 'topic-subtopic', route: 'Topic', params: { topicId: 'factoring', subtopicId: 'factor-monic-trinomials' } },
-  { name: 'review', route: 'Review' },
+  { name: 'map-complete', scenario: 'complete', prepare: waitForGlyphs },
+  { name: 'topic', prepare: ({ page, t }) => clickButton(page, t('curriculum:topics.linear-equations')) },
+  {
+    name: 'topic-subtopic',
+    route: 'Review',
+    prepare: ({ page, t }) => clickButton(page, t('curriculum:subtopics.equations-by-factoring')),
+  },
+  { name: 'review', route: 'Review', prepare: waitForGlyphs },
   { name: 'review-empty', scenario: 'empty', route: 'Review' },
   { name: 'profile', route: 'Profile' },
-  { name: 'profile-settings', route: 'Profile', prepare: scrollToText('profile:settings.title') },
+  {
+    name: 'profile-settings',
+    route: 'Profile',
+    prepare: ({ page, t }) => scrollToHeading(page, t('profile:settings.title')),
+  },
   { name: 'profile-empty', scenario: 'empty', route: 'Profile' },
-  { name: 'reset-dialog', route: 'Profile', prepare: openResetDialog },
+  { name: 'reset-dialog', route: 'Profile', prepare: ({ page, t }) => clickButton(page, t('profile:reset.action')) },
   { name: 'save-failed', route: 'Profile', prepare: failNextSave },
   { name: 'error', prepare: throwInExercise },
-  { name: 'credits', route: 'Credits' },
-  { name: 'credits-licenses', route: 'Credits', prepare: scrollToText('profile:credits.software') },
+  { name: 'credits', route: 'Profile', prepare: openCredits },
+  { name: 'credits-licenses', route: 'Profile', prepare: openLicenses },
 ];

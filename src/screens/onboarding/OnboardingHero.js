@@ -1,5 +1,5 @@
-import { Image, StyleSheet } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Image, Path } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 
 const GRID_STEP = 30;
@@ -16,15 +16,11 @@ const INTERSECTIONS = [
   { x: 80, y: 30 },
 ];
 
-const MARK_SIZE = 88;
+const MARK_BOUNDS = { x: -48, y: -72, width: 96, height: 96 };
 
 const Container = styled.View`
   flex-grow: 1;
-  align-items: center;
-  justify-content: center;
-  min-height: ${({ $topInset }) => 150 + $topInset}px;
-  padding-top: ${({ $topInset }) => $topInset}px;
-  padding-bottom: 40px;
+  min-height: ${({ $topInset }) => 128 + $topInset}px;
   overflow: hidden;
   border-bottom-left-radius: 32px;
   border-bottom-right-radius: 32px;
@@ -36,15 +32,15 @@ export default function OnboardingHero({ topInset }) {
   const { colors } = useTheme();
   return (
     <Container aria-hidden $topInset={topInset}>
-      <Svg width="100%" height="100%" viewBox="-195 -165 390 330" style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="-195 -105 390 230" style={StyleSheet.absoluteFill}>
         <Path d={GRID_PATH} stroke={colors.textInverse} strokeOpacity={0.1} />
         <Path d={PARABOLA_PATH} stroke={colors.primarySoft} strokeWidth={3} fill="none" />
         <Path d={LINE_PATH} stroke={colors.star} strokeWidth={3} />
         {INTERSECTIONS.map(({ x, y }) => (
           <Circle key={x} cx={x} cy={y} r={7} fill={colors.textInverse} />
         ))}
+        <Image href={require('../../../assets/mark.png')} {...MARK_BOUNDS} />
       </Svg>
-      <Image source={require('../../../assets/mark.png')} style={{ width: MARK_SIZE, height: MARK_SIZE }} />
     </Container>
   );
 }

@@ -48,7 +48,13 @@ export default function ActivityChart({ days }) {
   }
 
   return (
-    <View style={containerStyle} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={containerStyle}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <BarChart
           data={days}
@@ -67,7 +73,6 @@ export default function ActivityChart({ days }) {
           showYAxisLabels={false}
           formatXLabel={(date) => formatDate(date, 'EEEEEE', i18n.language)}
           renderBar={renderBar}
-          accessibilityLabel={description}
         />
       )}
     </View>
