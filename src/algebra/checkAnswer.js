@@ -6,7 +6,7 @@ import { getVariableNames, isDecimal } from './nodes';
 import { NotationError, parseMath, someNode } from './notation';
 
 const MAX_INPUT_LENGTH = 200;
-const MAX_PLUS_MINUS_COUNT = 6;
+const MAX_PLUS_MINUS_COUNT = 12;
 const RESULTS_BY_PREFERENCE = ['correct', 'wrongForm', 'wrong'];
 const WRONG_KIND_HINTS = {
   expression: 'expectedExpression',

@@ -6,6 +6,7 @@ import {
   arePolynomialsEqual,
   createConstant,
   createTerm,
+  getDegree,
   multiplyPolynomials,
   negatePolynomial,
   ONE,
@@ -16,6 +17,7 @@ import {
 
 const MAX_TERM_COUNT = 80;
 const MAX_EXPONENT = 5000;
+const MAX_DEGREE = 500;
 const MAX_COEFFICIENT = raiseInteger(10000000000n, 100);
 
 function isWithinLimits(polynomial) {
@@ -87,6 +89,7 @@ export function raiseQuotient(base, exponent) {
   if (exponent < 0) return raiseQuotient(invertQuotient(base), -exponent);
   if (exponent === 0) return base.numerator.length === 0 ? null : fromInteger(1n);
   if (exponent === 1) return base;
+  if (getDegree(base.numerator.concat(base.denominator)) * exponent > MAX_DEGREE) return null;
   const halfPower = raiseQuotient(base, Math.floor(exponent / 2));
   const evenPower = multiplyQuotients(halfPower, halfPower);
   return exponent % 2 === 0 ? evenPower : multiplyQuotients(evenPower, base);

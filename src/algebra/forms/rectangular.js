@@ -2,17 +2,15 @@ import { createHint } from '../createHint';
 import { toRational } from '../exact/toExactValue';
 import { findFirstResult, hasImaginaryUnit } from '../nodes';
 import { findSimplifiedFault } from './simplified';
+import { findDenominatorFault } from './simplifiedFraction';
 import { getBase, getTerms, isGroupedSum, isNumber, joinTerms } from './terms';
 
 const isComplexGroup = (factor) => isGroupedSum(getBase(factor)) && hasImaginaryUnit(factor);
 
 function findGroupFault(term) {
   if (!term.numerators.some(isComplexGroup)) return null;
-  const denominator = term.denominators.find(hasImaginaryUnit);
-  if (denominator) return createHint('imaginaryDenominator', { part: denominator });
-  return createHint(term.denominators.length > 0 ? 'unseparatedParts' : 'notMultipliedOut', {
-    part: joinTerms([term]),
-  });
+  const code = term.denominators.length > 0 ? 'unseparatedParts' : 'notMultipliedOut';
+  return findDenominatorFault(term) ?? createHint(code, { part: joinTerms([term]) });
 }
 
 function findPartFault(terms) {

@@ -2,7 +2,7 @@ import { createHint } from '../createHint';
 import { getGcd } from '../exact/integers';
 import { getContent, getDegree } from '../exact/polynomial';
 import { haveCommonFactor } from '../exact/univariate';
-import { createNumber, createProduct, findFirstResult, hasImaginaryUnit, hasVariable, isDecimal } from '../nodes';
+import { createNumber, createProduct, hasImaginaryUnit, hasVariable, isDecimal } from '../nodes';
 import { getChildren } from '../notation';
 import { toRadical } from './simplifiedRadical';
 import { getBase, getIntegerPolynomial, getTerms, isGroupedSum, isNumber } from './terms';
@@ -44,13 +44,14 @@ function findCommonFactor(term) {
   }
   const divisor = getGcd(getContent(polynomials[0]), getContent(polynomials[1]));
   if (divisor > 1n) return createHint('notLowestTerms', { part: term.node, divisor: String(divisor) });
-  const isTooLarge = polynomials.some((polynomial) => polynomial.length > 1 && getDegree(polynomial) > MAX_GCD_DEGREE);
+  const isTooLarge = polynomials.flat().length > 2 && getDegree(polynomials.flat()) > MAX_GCD_DEGREE;
   return isTooLarge || haveCommonFactor(polynomials) ? createHint('uncanceledFactor', { part: term.node }) : null;
 }
 
-function findDenominatorFault(denominator) {
-  if (hasImaginaryUnit(denominator)) return createHint('imaginaryDenominator', { part: denominator });
-  return hasRadical(denominator) ? createHint('radicalInDenominator', { part: denominator }) : null;
+/** Requires a denominator without radicals and without i. */
+export function findDenominatorFault({ node, denominators }) {
+  if (denominators.some(hasImaginaryUnit)) return createHint('imaginaryDenominator', { part: node });
+  return denominators.some(hasRadical) ? createHint('radicalInDenominator', { part: node }) : null;
 }
 
 /** Requires one fraction in lowest terms with a rational denominator. A numeric coefficient may stand before it. */
@@ -60,5 +61,5 @@ export function findFractionFault(term) {
   const symbolicFractions = term.fractions.filter((fraction) => hasVariable(fraction) || hasRadical(fraction));
   if (symbolicFractions.length > 1)
     return createHint('separateFractions', { first: symbolicFractions[0], second: symbolicFractions[1] });
-  return findFirstResult(term.denominators, findDenominatorFault) ?? findCommonFactor(term);
+  return findDenominatorFault(term) ?? findCommonFactor(term);
 }

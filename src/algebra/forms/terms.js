@@ -1,12 +1,9 @@
 import { toFormalValue, toRational } from '../exact/toExactValue';
 import { createSum } from '../nodes';
-import { getChildren } from '../notation';
+import { getChildren, printMath } from '../notation';
 
 export const isNumber = (node) => node.type === 'number';
 export const isGroupedSum = (node) => node.type === 'sum' && node.terms.length > 1;
-
-/** Returns the number for a node that is an integer literal, otherwise null. */
-export const getInteger = (node) => (isNumber(node) && /^\d+$/.test(node.value) ? Number(node.value) : null);
 
 export const hasValue = (node, value) => toRational(node)?.equals(value) ?? false;
 
@@ -56,7 +53,7 @@ export function joinTerms(terms) {
 /** Returns a string that is equal for trees that differ only in the order of terms and factors. */
 export function getKey(node) {
   if (node.type === 'number') return String(Number(node.value));
-  if (node.type === 'symbol' || node.type === 'constant') return node.name;
+  if (node.type === 'symbol' || node.type === 'constant') return printMath(node);
   if (node.type === 'sum')
     return `(${node.terms.map((term) => (term.sign === '-' ? '-' : '') + getKey(term.node)).sort()})`;
   const keys = getChildren(node).map(getKey);

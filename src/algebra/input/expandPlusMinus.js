@@ -1,7 +1,9 @@
 import { findNodes, isPlusMinus } from '../nodes';
 import { mapChildren } from '../notation';
 
-export function listPlusMinusTerms(tree) {
+const MAX_SIGN_COUNT = 4;
+
+function listPlusMinusTerms(tree) {
   return findNodes(tree, (node) => node.type === 'sum').flatMap((sum) => sum.terms.filter(isPlusMinus));
 }
 
@@ -14,10 +16,13 @@ function replaceSigns(tree, chooseSign) {
   return terms.length === 1 && terms[0].sign === '+' ? terms[0].node : { ...node, terms };
 }
 
-/** Returns the trees that tree stands for. Each ± is independent, unless a ∓ links all the signs. */
+/**
+ * Returns the trees that tree stands for. Each ± is independent, unless a ∓ links all the signs. A tree with more than
+ * MAX_SIGN_COUNT signs is returned unexpanded, and so is not an expression.
+ */
 export function expandPlusMinus(tree) {
   const terms = listPlusMinusTerms(tree);
-  if (terms.length === 0) return [tree];
+  if (terms.length === 0 || terms.length > MAX_SIGN_COUNT) return [tree];
   if (terms.some((term) => term.sign === '∓')) {
     return ['±', '∓'].map((plusSign) => replaceSigns(tree, (term) => (term.sign === plusSign ? '+' : '-')));
   }

@@ -2,23 +2,25 @@ import { areExpressionsEqual } from '../equivalence';
 import { findExpressionFault } from '../forms';
 import { hasVariable, isEquation, isExpression } from '../nodes';
 
-/** Whether node names a quantity, as y, a_n, f(x), f^(-1)(x), h(t) and (f ∘ g)(x) do. */
-export function isLabel(node) {
+/** Whether node names a quantity, as y, a_n, f(x), f^(-1)(x), h(t) and (f ∘ g)(x) do, but the product xy does not. */
+function isLabel(node, variables) {
   if (node.type !== 'product') return node.type === 'symbol' || node.type === 'call';
   const [name, argument, ...rest] = node.factors.map((factor) => factor.node);
-  return rest.length === 0 && isLabel(name) && (isLabel(argument) || argument.type === 'number');
+  const isFunctionName = isLabel(name, variables) && !variables.includes(name.name);
+  return isFunctionName && rest.length === 0 && (argument.type === 'number' || isLabel(argument, variables));
 }
 
-function removeLabel(tree) {
+/** Returns tree without a leading or trailing label such as "y =". */
+export function removeLabel(tree, variables) {
   if (!isEquation(tree)) return tree;
   const [left, right] = tree.operands;
   if (right.type === 'symbol' && !hasVariable(left)) return left;
-  if (isLabel(left)) return right;
-  return isLabel(right) ? left : tree;
+  if (isLabel(left, variables)) return right;
+  return isLabel(right, variables) ? left : tree;
 }
 
-function read(tree) {
-  const expression = removeLabel(tree);
+function read(tree, { variables }) {
+  const expression = removeLabel(tree, variables);
   return isExpression(expression) ? { values: [expression] } : null;
 }
 

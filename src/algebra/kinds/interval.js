@@ -20,7 +20,9 @@ function compareRegions(answer, expected, item) {
     line,
     coverage,
     wrongCells: line.cells.filter((cell) => coverage[cell] !== expectedCoverage[cell]),
-    emptyInterval: answer.ranges.find((range) => range.source && !line.getCoverage(range).includes(true)),
+    emptyInterval: [...answer.ranges, ...expected.ranges].find(
+      (range) => range.source && !line.getCoverage(range).includes(true),
+    ),
   };
 }
 

@@ -1,8 +1,8 @@
 import { createHint } from '../createHint';
 import { areExpressionsEqual } from '../equivalence';
 import { findValueFault } from '../forms';
-import { createProduct, isEquation, isExpression } from '../nodes';
-import { isLabel } from './expression';
+import { createProduct, isExpression } from '../nodes';
+import { removeLabel } from './expression';
 
 /** Returns the rows of a matrix, or of a scalar times a matrix. */
 function getRows(tree) {
@@ -11,8 +11,8 @@ function getRows(tree) {
   return factors.pop().rows?.map((row) => row.map((entry) => createProduct([...factors, entry])));
 }
 
-function read(tree) {
-  const rows = getRows(isEquation(tree) && isLabel(tree.operands[0]) ? tree.operands[1] : tree);
+function read(tree, { variables }) {
+  const rows = getRows(removeLabel(tree, variables));
   const values = rows?.flat();
   return values?.every(isExpression) ? { rows, values } : null;
 }

@@ -6,23 +6,33 @@ const createPoint = (members) => ({ type: 'tuple', open: '(', close: ')', member
 const isName = (node) => node.type === 'symbol' || (node.type === 'tuple' && node.members.every(isName));
 const isAllReals = (node) => isConstant(node, 'R') || (node.open === '(' && /^\(-inf, \+?inf\)$/.test(printMath(node)));
 
-/** Flattens lists, sets and connectives into entries { name, node }. name is the variable of "x = 2", if any. */
-function listEntries(node, name = null) {
-  if (
-    node.type === 'list' ||
-    node.type === 'set' ||
-    ['or', 'and'].includes(node.kind) ||
-    node.operators?.join('').match(/^U+$/)
-  ) {
-    return getChildren(node).flatMap((child) => listEntries(child, name));
-  }
-  if (name || !(isEquation(node) || node.operators?.join() === '∈')) return [{ name, node }];
-  const [label, value] = isName(node.operands[0]) ? node.operands : [...node.operands].reverse();
+function isCollection(node) {
+  if (node.type === 'set') return !node.members.some((member) => member.type === 'set');
+  return node.type === 'list' || node.kind === 'and' || (node.kind === 'union' && !node.operators.includes('∩'));
+}
+
+/** Reads x = 2, 2 = x, x ∈ {2, 3}, f(1) = 2 or (x, y) = (1, 2). */
+function listAssignedEntries(relation) {
+  const [left, right] = relation.operands;
+  const [label, value] = isName(right) && left.type !== 'call' && !isName(left) ? [right, left] : [left, right];
   if (label.type === 'symbol') return listEntries(value, label.name);
-  if (label.type === 'call') return listEntries(value);
-  if (!isName(label)) return [{ name, node }];
-  if (value.type !== 'tuple' || value.members.length !== label.members.length) return listEntries(value);
+  if (label.type !== 'call' && !isName(label)) return [{ name: null, node: relation }];
+  if (label.type !== 'tuple' || value.type !== 'tuple' || value.members.length !== label.members.length) {
+    return listEntries(value);
+  }
   return label.members.map((symbol, index) => ({ name: symbol.name, node: value.members[index] }));
+}
+
+/** Flattens node into entries { name, node, followsOr }. name is the variable of "x = 2", or null. */
+function listEntries(node, name = null) {
+  if (isCollection(node)) return getChildren(node).flatMap((child) => listEntries(child, name));
+  if (node.kind === 'or') {
+    return node.operands.flatMap((operand, operandIndex) =>
+      listEntries(operand, name).map((entry, index) => ({ ...entry, followsOr: operandIndex > 0 && index === 0 })),
+    );
+  }
+  const isAssignment = isEquation(node) || node.operators?.join() === '∈';
+  return isAssignment && !name ? listAssignedEntries(node) : [{ name, node }];
 }
 
 /** Turns x = 1, y = 2, x = 3, y = 4 into two points. Returns null unless each point has every name once. */
@@ -31,7 +41,7 @@ function groupCoordinates(entries, names) {
   for (let start = 0; start < entries.length; start += names.length) {
     const pointEntries = entries.slice(start, start + names.length);
     const members = names.map((name) => pointEntries.find((entry) => entry.name === name)?.node);
-    if (!members.every(Boolean)) return null;
+    if (!members.every(Boolean) || pointEntries.slice(1).some((entry) => entry.followsOr)) return null;
     points.push(createPoint(members));
   }
   return points;

@@ -63,8 +63,17 @@ function joinFactors(factors) {
   return factors.length === 1 ? factors[0].node : { type: 'product', factors };
 }
 
+/** Inside bars, a bar after a factor closes them, unless it opens a pair that ends a term, as in |3 - 2|x||. */
+function isAtInnerBars(stream) {
+  if (!FACTOR_STARTS.includes(stream.peek(1).type)) return false;
+  const types = stream.tokens.slice(stream.index + 1).map((token) => token.type);
+  const closingIndex = types.indexOf('|');
+  const followsOperand = [...ATOM_STARTS, ')'].includes(types[closingIndex - 1]);
+  return followsOperand && [...SIGNS, '|'].includes(types[closingIndex + 1]);
+}
+
 function isAtImplicitFactor(stream) {
-  return stream.isAt(FACTOR_STARTS) || (stream.isAt(['|']) && !stream.isInsideBars());
+  return stream.isAt(FACTOR_STARTS) || (stream.isAt(['|']) && (!stream.isInsideBars() || isAtInnerBars(stream)));
 }
 
 function parseImplicitFactor(stream) {

@@ -43,10 +43,11 @@ function getRoundingError({ value }) {
   return (digitCount === 1 ? 0.5 : 0.99) * 10 ** -digitCount;
 }
 
-function estimateNumber(node, areDecimalsRounded) {
-  if (!node.isRepeating) {
-    return fromNumber(Number(node.value), areDecimalsRounded && isDecimal(node) ? getRoundingError(node) : 0);
-  }
+/** A coefficient such as 0.5 or 0.25 is far more likely to be exact than rounded. */
+const mayBeRounded = (node, tree) => isDecimal(node) && !(node.value.endsWith('5') && hasVariable(tree));
+
+function estimateNumber(node, isRounded) {
+  if (!node.isRepeating) return fromNumber(Number(node.value), isRounded ? getRoundingError(node) : 0);
   const value = toRational(node);
   return value ? fromNumber(value.valueOf()) : UNDEFINED;
 }
@@ -107,7 +108,7 @@ export function compileExpression(tree, areDecimalsRounded = false) {
       variableLeaves.push({ scopeName, name: printMath(leaf) });
       scope.set(scopeName, UNDEFINED);
     } else if (leaf.type === 'number') {
-      scope.set(scopeName, estimateNumber(leaf, areDecimalsRounded));
+      scope.set(scopeName, estimateNumber(leaf, areDecimalsRounded && mayBeRounded(leaf, tree)));
     } else {
       scope.set(scopeName, leaf.name === 'i' ? createImaginaryUnit() : fromNumber(REAL_CONSTANTS[leaf.name]));
     }

@@ -61,7 +61,7 @@ export const multiply = propagateFailure((first, second) => {
 });
 
 const invert = propagateFailure((estimate) => {
-  if (mayBeZero(estimate)) return estimate.error === 0 ? UNDEFINED : OUT_OF_RANGE;
+  if (mayBeZero(estimate)) return getSize(estimate) === 0 ? UNDEFINED : OUT_OF_RANGE;
   const value = createComplex(1).div(estimate.value);
   return createNonzeroEstimate(value, estimate.error / (getSize(estimate) - estimate.error));
 });
