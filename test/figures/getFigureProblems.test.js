@@ -18,7 +18,13 @@ test.each([
   ['sums[4] is not the sum', 'syntheticDivision', { sums: ['2', '-6', '11', '-21', '-23'] }],
   ['products[0] is not root times', 'syntheticDivision', { root: '3' }],
   ['rows[0] extends past the dividend', 'longDivision', { rows: [{ column: 3, terms: ['x', '1'] }] }],
-  ['too wide for a small phone', 'quadraticDivisor', { divisor: 'x^5 + x^4 + x^3 + x^2 + x + 1' }],
+  ['do not add up to divisor times quotient', 'longDivision', { quotient: ['2x^2', '-4x', '1'] }],
+  ['too wide for a small phone', 'quadraticDivisor', { divisor: 'x^5 + x^4 + x^3 + x^2 + x + 1', rows: [] }],
 ])('reports "%s"', (problem, name, changes) => {
   expect(getFigureProblems({ ...SAMPLE_FIGURES[name], ...changes })).toContainEqual(expect.stringContaining(problem));
+});
+
+test('a synthetic division may hold complex numbers and a parameter', () => {
+  const rows = { root: 'i', coefficients: ['1', '0', 'k'], products: ['i', '-1'], sums: ['1', 'i', 'k - 1'] };
+  expect(getFigureProblems({ type: 'syntheticDivision', ...rows })).toEqual([]);
 });

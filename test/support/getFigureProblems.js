@@ -1,6 +1,6 @@
 import { getDotPath, safeParse } from 'valibot';
 
-import { createRealFunction } from '../../src/algebra';
+import { areEquivalent, createRealFunction } from '../../src/algebra';
 import { layoutFigure } from '../../src/figures';
 import { getRegionCorners } from '../../src/figures/graph/clipping';
 import { areBoxesOverlapping } from '../../src/figures/graph/placeLabels';
@@ -16,8 +16,13 @@ const TOLERANCE = 1e-9;
 
 const isInRange = (value, [min, max]) => value >= min && value <= max;
 const isIncreasing = (values) => values.every((value, index) => index === 0 || value > values[index - 1]);
-const evaluateMath = (math, x = 0) => createRealFunction(math)(x);
-const areClose = (first, second) => Math.abs(first - second) <= TOLERANCE * Math.max(1, Math.abs(first));
+const evaluateMath = (math) => createRealFunction(math)(0);
+const addTerms = (terms) => terms.map((term) => `(${term})`).join(' + ');
+
+function areEqual(first, second) {
+  const variables = [...new Set(`${first} ${second}`.replace(/sqrt/g, '').match(/[a-hj-z]/g))];
+  return areEquivalent(first, second, { answerKind: 'expression', variables });
+}
 
 /** Each check returns a list whose entries are a problem's description, or false. */
 function checkCurve(curve, index, { xRange, yRange }, frame) {
@@ -105,23 +110,32 @@ function checkSyntheticDivision({ root, coefficients, products, sums }) {
   if (products.length !== coefficients.length - 1 || sums.length !== coefficients.length) {
     return [`expected ${coefficients.length - 1} products and ${coefficients.length} sums`];
   }
-  const productValues = [0, ...products.map((product) => evaluateMath(product))];
-  return sums.flatMap((sum, index) => [
-    !areClose(evaluateMath(sum), evaluateMath(coefficients[index]) + productValues[index]) &&
-      `sums[${index}] is not the sum of its column`,
-    index > 0 &&
-      !areClose(productValues[index], evaluateMath(root) * evaluateMath(sums[index - 1])) &&
-      `products[${index - 1}] is not root times the previous sum`,
-  ]);
+  const columnProducts = ['0', ...products];
+  return [
+    ...sums.map(
+      (sum, index) =>
+        !areEqual(sum, addTerms([coefficients[index], columnProducts[index]])) &&
+        `sums[${index}] is not the sum of its column`,
+    ),
+    ...products.map(
+      (product, index) =>
+        !areEqual(product, `(${root})(${sums[index]})`) && `products[${index}] is not root times the previous sum`,
+    ),
+  ];
 }
 
-function checkLongDivision({ dividend, quotient, rows }) {
+function checkLongDivision({ divisor, dividend, quotient, rows }) {
+  const product = `(${divisor})(${addTerms(quotient)})`;
+  const subtractedTerms = rows.filter(({ isSubtracted }) => isSubtracted).flatMap(({ terms }) => terms);
   return [
     quotient.length > dividend.length && 'the quotient has more terms than the dividend',
     ...rows.map(
       ({ column, terms }, index) =>
         column + terms.length > dividend.length && `rows[${index}] extends past the dividend`,
     ),
+    subtractedTerms.length > 0 &&
+      !areEqual(addTerms(subtractedTerms), product) &&
+      'the subtracted rows do not add up to divisor times quotient',
   ];
 }
 
