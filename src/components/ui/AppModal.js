@@ -1,3 +1,4 @@
+import { Pressable } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +26,6 @@ export default function AppModal({ isVisible, placement, onClose, children }) {
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}
       animationOut={isAtBottom ? 'slideOutDown' : 'fadeOut'}
@@ -33,7 +33,10 @@ export default function AppModal({ isVisible, placement, onClose, children }) {
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.text}
+      // The default backdrop uses TouchableWithoutFeedback, which logs a React 19 error in react-native-web.
+      customBackdrop={
+        <Pressable aria-hidden focusable={false} onPress={onClose} style={{ flex: 1, backgroundColor: colors.text }} />
+      }
       backdropOpacity={0.5}
       deviceWidth={frame.width}
       deviceHeight={frame.height}

@@ -26,6 +26,7 @@ export default function Button({
   size = 'large',
   icon,
   disabled = false,
+  maxFontSizeMultiplier,
   ...touchableProps
 }) {
   const { colors, tones } = useTheme();
@@ -49,7 +50,12 @@ export default function Button({
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={18} color={contentColor} />}
-      <AppText variant={isSmall ? 'label' : 'heading'} color={contentColor} align="center">
+      <AppText
+        variant={isSmall ? 'label' : 'heading'}
+        color={contentColor}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {title}
       </AppText>
     </Container>

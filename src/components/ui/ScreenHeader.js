@@ -24,7 +24,9 @@ export default function ScreenHeader({ title }) {
   return (
     <Bar>
       <IconButton icon="arrow-back" color="text" label={t('back')} onPress={() => navigation.goBack()} />
-      <Title align="center">{title}</Title>
+      <Title align="center" maxFontSizeMultiplier={1.5}>
+        {title}
+      </Title>
     </Bar>
   );
 }

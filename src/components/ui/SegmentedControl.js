@@ -39,7 +39,12 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             onPress={() => onChange(option.value)}
           >
             <Thumb $isSelected={isSelected}>
-              <AppText variant="label" color={isSelected ? 'text' : 'textMuted'} align="center">
+              <AppText
+                variant="label"
+                color={isSelected ? 'text' : 'textMuted'}
+                align="center"
+                maxFontSizeMultiplier={1.6}
+              >
                 {option.label}
               </AppText>
             </Thumb>

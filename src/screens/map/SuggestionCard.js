@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import { AppText, Card, Pill, Row } from '../../components/ui';
 import { getTopic } from '../../content';
+import useIsLargeText from '../../hooks/useIsLargeText';
 
 const Container = styled(Card)`
   gap: ${({ theme }) => theme.spacing.xs}px;
@@ -13,6 +14,7 @@ const Container = styled(Card)`
 /** reason is placement, weak or next. The leading card is filled, as the main action of the Map. */
 export default function SuggestionCard({ subtopic, reason, isLeading, width, onPress }) {
   const { t } = useTranslation('home');
+  const isLargeText = useIsLargeText();
   const name = t(subtopic.nameKey);
   const caption = t(`map.reasons.${reason}`, { topic: t(getTopic(subtopic.topicId).nameKey) });
   const textColor = isLeading ? 'textInverse' : 'text';
@@ -25,7 +27,7 @@ export default function SuggestionCard({ subtopic, reason, isLeading, width, onP
       $width={width}
       $isLeading={isLeading}
     >
-      <Row $justify="space-between">
+      <Row $justify="space-between" $wrap={isLargeText}>
         <AppText variant="detail" color={isLeading ? 'textInverse' : 'textMuted'}>
           {caption}
         </AppText>
@@ -37,7 +39,7 @@ export default function SuggestionCard({ subtopic, reason, isLeading, width, onP
           style={{ flexShrink: 0 }}
         />
       </Row>
-      <AppText variant="title" color={textColor}>
+      <AppText variant="title" color={textColor} maxFontSizeMultiplier={1.5}>
         {name}
       </AppText>
     </Container>

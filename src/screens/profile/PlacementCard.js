@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import TopicGlyph from '../../components/topics/TopicGlyph';
 import { AppText, Column, ListCard, ListRow } from '../../components/ui';
 import { getSubtopic, getTopic } from '../../content';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import ActionRow from './ActionRow';
 
 /** result is the PlacementResult, or null before the test is taken. */
 export default function PlacementCard({ result }) {
   const { t } = useTranslation('profile');
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const openPlacement = () => navigation.navigate('Placement');
 
@@ -34,7 +36,7 @@ export default function PlacementCard({ result }) {
         label={`${caption}: ${t(subtopic.nameKey)}`}
         onPress={() => navigation.navigate('Topic', { topicId: topic.id, subtopicId: subtopic.id })}
       >
-        <TopicGlyph topic={topic} size={44} />
+        {!isLargeText && <TopicGlyph topic={topic} size={44} />}
         <Column $fill>
           <AppText variant="caption" color="textMuted">
             {caption}

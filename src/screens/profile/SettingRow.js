@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { AppText, Icon, Row } from '../../components/ui';
 
 const Container = styled(Row)`
+  align-content: center;
   min-height: ${({ theme }) => theme.sizes.button}px;
   padding: ${({ theme }) => theme.spacing.sm}px 0px;
 `;
@@ -10,8 +11,8 @@ const Container = styled(Row)`
 /** The control in children wraps below the title when both do not fit on one line. */
 export default function SettingRow({ icon, title, children }) {
   return (
-    <Container $justify="space-between" $wrap style={{ alignContent: 'center' }}>
-      <Row $gap="md">
+    <Container $justify="flex-end" $wrap>
+      <Row $gap="md" style={{ flexGrow: 1 }}>
         <Icon name={icon} color="primary" />
         <AppText>{title}</AppText>
       </Row>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Icon, ListCard, ListRow } from '../../components/ui';
+import { AppText, Icon, ListCard, ListRow, Row } from '../../components/ui';
 import { getTopic, LEVELS } from '../../content';
 
 export default function TimedBestList({ bests }) {
@@ -20,8 +20,10 @@ export default function TimedBestList({ bests }) {
             onPress={() => navigation.navigate('TimedSetup', { scopeId })}
           >
             <Icon name="timer-outline" color="primary" />
-            <AppText style={{ flex: 1 }}>{name}</AppText>
-            <AppText variant="label">{score}</AppText>
+            <Row $justify="space-between" $wrap $gap="xs" style={{ flex: 1 }}>
+              <AppText>{name}</AppText>
+              <AppText variant="label">{score}</AppText>
+            </Row>
           </ListRow>
         );
       })}

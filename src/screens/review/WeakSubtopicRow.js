@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import TopicGlyph from '../../components/topics/TopicGlyph';
 import { AppText, Column, ListRow, ProgressBar, Row } from '../../components/ui';
 import { getSubtopic, getTopic } from '../../content';
+import useIsLargeText from '../../hooks/useIsLargeText';
 
 function getAccuracyTone(accuracy) {
   if (accuracy < 0.5) {
@@ -14,6 +15,7 @@ function getAccuracyTone(accuracy) {
 
 export default function WeakSubtopicRow({ subtopicId, weakness }) {
   const { t } = useTranslation('home');
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { nameKey, topicId } = getSubtopic(subtopicId);
   const accuracy = 1 - weakness;
@@ -24,7 +26,7 @@ export default function WeakSubtopicRow({ subtopicId, weakness }) {
       label={`${t(nameKey)}, ${t('review.accuracy', { percent })}`}
       onPress={() => navigation.navigate('Topic', { topicId, subtopicId })}
     >
-      <TopicGlyph topic={getTopic(topicId)} size={44} />
+      {!isLargeText && <TopicGlyph topic={getTopic(topicId)} size={44} />}
       <Column $fill $gap="xs">
         <AppText variant="bodyStrong">{t(nameKey)}</AppText>
         <Row>

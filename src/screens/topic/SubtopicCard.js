@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import { MathText } from '../../components/math';
 import { AppText, Card, Icon, Row, Stars, Touchable } from '../../components/ui';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import { speakText } from '../../typesetting';
 import ModeButtons from './ModeButtons';
 
@@ -24,6 +25,7 @@ const Actions = styled.View`
 
 export default function SubtopicCard({ subtopic, tone, starCount, isExpanded, onToggle, onLayout }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = t(subtopic.nameKey);
   const rule = t(subtopic.ruleKey);
 
@@ -35,8 +37,8 @@ export default function SubtopicCard({ subtopic, tone, starCount, isExpanded, on
         aria-expanded={isExpanded}
         onPress={onToggle}
       >
-        <Row>
-          <AppText variant="heading" style={{ flex: 1 }}>
+        <Row $wrap={isLargeText} $justify="space-between">
+          <AppText variant="heading" style={isLargeText ? { width: '100%' } : { flex: 1 }}>
             {name}
           </AppText>
           <Stars count={starCount} />
