@@ -22,7 +22,13 @@ function waitForContent(page, problems) {
     if (problems.length > 0) {
       reject(new Error('The page did not load.'));
     }
-    page.locator('#root').getByText(/\S/).first().waitFor({ timeout: LOAD_TIMEOUT_MS }).then(resolve, reject);
+    page
+      .locator('#root')
+      .getByText(/\S/)
+      .filter({ visible: true })
+      .first()
+      .waitFor({ timeout: LOAD_TIMEOUT_MS })
+      .then(resolve, reject);
   });
 }
 
