@@ -18,10 +18,16 @@ function formatResponse(response) {
   return response.text ?? JSON.stringify(response);
 }
 
+function getMissedItems({ outcomes }, items) {
+  return items
+    .map((item, index) => ({ item, outcome: outcomes[index] }))
+    .filter(({ outcome }) => outcome !== 'correct');
+}
+
 /**
  * Runs the session of the Exercise route's params. feedback is null while the learner answers, and
  * otherwise { result, hint, explanation, isSkipped }, where result is correct, wrong, wrongForm or
- * revealed. parseError is { text, hint } after an unreadable answer. summary is set once the session ends.
+ * revealed. parseError is { text, hint } after an unreadable answer. summary is set once the last item ends.
  */
 export default function useExerciseSession(params) {
   const { clock, random } = useServices();
@@ -35,15 +41,23 @@ export default function useExerciseSession(params) {
   }
 
   const [state, setState] = useState(() => createItemState(createSession(params, progress, random), []));
-  const [summary, setSummary] = useState(null);
-  const { session, items, startTime, feedback, parseError } = state;
+  const { session, items, startTime, feedback, parseError, summary } = state;
   const item = items[session.itemIndex];
+
+  // The session is completed with its last item, so that leaving on that item's feedback loses no stars.
+  function showFeedback(nextSession, nextFeedback) {
+    const isComplete = isLastItem(nextSession) && hasItemEnded(nextSession);
+    const nextSummary = isComplete
+      ? { ...completeSession(nextSession), missedItems: getMissedItems(nextSession, items) }
+      : null;
+    setState({ ...state, session: nextSession, feedback: nextFeedback, parseError: null, summary: nextSummary });
+  }
 
   function recordResult(answer, nextFeedback) {
     const { result } = nextFeedback;
     const nextSession = result === 'wrongForm' ? session : endItem(session, result);
     recordAnswer({ item, answer, result, durationMs: clock.now() - startTime, session: nextSession });
-    setState({ ...state, session: nextSession, feedback: nextFeedback, parseError: null });
+    showFeedback(nextSession, nextFeedback);
   }
 
   function checkResponse(response) {
@@ -70,19 +84,12 @@ export default function useExerciseSession(params) {
   /** Ends an item that is still open after a wrongForm result, with no point and no wrong mark. */
   function revealSolution() {
     if (hasItemEnded(session)) return;
-    setState({ ...state, session: endItem(session, 'revealed'), feedback: { result: 'revealed' } });
+    showFeedback(endItem(session, 'revealed'), { result: 'revealed' });
   }
 
   function advanceItem() {
-    if (!hasItemEnded(session) || summary) return;
-    if (isLastItem(session)) {
-      const missedItems = items
-        .map((missedItem, index) => ({ item: missedItem, outcome: session.outcomes[index] }))
-        .filter(({ outcome }) => outcome !== 'correct');
-      setSummary({ ...completeSession(session), missedItems });
-    } else {
-      setState(createItemState(advanceSession(session), items));
-    }
+    if (!hasItemEnded(session)) return;
+    setState(createItemState(advanceSession(session), items));
   }
 
   return {

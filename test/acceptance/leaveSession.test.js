@@ -3,7 +3,14 @@ import { BackHandler } from 'react-native';
 
 import { readStoredRecord } from '../fakes';
 import { flushAnimations, tapControl } from './support/renderApp';
-import { answerItems, FACTORING_ID, getStoredResults, OPTIONS_SETTINGS, startSession } from './support/session';
+import {
+  answerItems,
+  FACTORING_ID,
+  getStoredResults,
+  OPTIONS_SETTINGS,
+  startSession,
+  submitOption,
+} from './support/session';
 
 const queryDialog = () => screen.queryByRole('heading', { name: 'Leave this session?' });
 
@@ -39,4 +46,13 @@ test('leaving keeps the attempts and awards no stars', async () => {
   expect(screen.getByRole('heading', { name: 'Topics' })).toBeOnTheScreen();
   expect(getStoredResults(services)).toHaveLength(5);
   expect(readStoredRecord(services.storage, 'subtopicProgress')[FACTORING_ID].stars).toBe(0);
+});
+
+test("closing on the last item's feedback keeps the stars", async () => {
+  const services = await startSession({ settings: OPTIONS_SETTINGS });
+  await answerItems('+++++++++');
+  await submitOption(true);
+  await tapControl('Leave session');
+
+  expect(readStoredRecord(services.storage, 'subtopicProgress')[FACTORING_ID].stars).toBe(3);
 });

@@ -36,7 +36,7 @@ const Actions = styled(ActionBar)`
   flex-direction: row;
 `;
 
-const Action = styled(Button)`
+const Action = styled(Button).attrs({ maxFontSizeMultiplier: 1.25 })`
   flex: 1;
 `;
 

@@ -4,5 +4,7 @@ import { Button } from '../ui';
 
 export default function GiveUpButton({ onPress }) {
   const { t } = useTranslation('exercise');
-  return <Button title={t('actions.giveUp')} variant="text" size="small" onPress={onPress} />;
+  return (
+    <Button title={t('actions.giveUp')} variant="text" size="small" maxFontSizeMultiplier={1.3} onPress={onPress} />
+  );
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ChoiceAnswer from '../../components/exercise/ChoiceAnswer';
@@ -30,10 +29,6 @@ export default function ExerciseScreen({ navigation, route }) {
   const { session, item, feedback, summary } = exercise;
   const Answer = ANSWER_COMPONENTS[item.answerKind] ?? PREFERRED_ANSWER_COMPONENTS[settings.inputPreference];
 
-  useEffect(() => {
-    if (summary) navigation.replace('Summary', { sessionParams: route.params, summary });
-  }, [navigation, route.params, summary]);
-
   const openRule = () => ruleSheet.open();
 
   const giveUp = guardTap(() => {
@@ -48,7 +43,8 @@ export default function ExerciseScreen({ navigation, route }) {
 
   const showNextItem = guardTap(() => {
     solutionSheet.close();
-    exercise.advanceItem();
+    if (summary) navigation.replace('Summary', { sessionParams: route.params, summary });
+    else exercise.advanceItem();
   });
 
   return (

@@ -17,7 +17,7 @@ export default function SummaryScreen({ navigation, route }) {
   const { sessionParams, summary } = route.params;
   const solutionSheet = useSheet();
   const isShortScreen = useIsShortScreen();
-  const buttonProps = isShortScreen ? { size: 'small', style: { flex: 1 } } : {};
+  const buttonProps = isShortScreen ? { size: 'small', maxFontSizeMultiplier: 1.4, style: { flex: 1 } } : {};
   // These buttons appear where the last item's Next was.
   const guardTap = useDoubleTapGuard({ startsBlocked: true });
 
