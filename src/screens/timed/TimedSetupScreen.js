@@ -6,6 +6,7 @@ import {
   AppText,
   Button,
   Column,
+  Divider,
   Heading,
   IconCircle,
   Row,
@@ -58,6 +59,7 @@ export default function TimedSetupScreen({ navigation, route }) {
           ))}
         </Column>
       </ScrollContent>
+      <Divider />
       <ActionBar>
         <AppText variant="label" color="textMuted" align="center">
           {getScopeName(t, selectedScopeId)}
