@@ -15,7 +15,7 @@ export default function LevelTabs({ activeLevel, onSelect, onLayout }) {
       onLayout={onLayout}
       showsHorizontalScrollIndicator={false}
       style={{ backgroundColor: colors.background }}
-      contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: spacing.lg }}
+      contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs }}
     >
       {LEVELS.map((level) => {
         const isActive = level === activeLevel;

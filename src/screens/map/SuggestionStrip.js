@@ -7,16 +7,17 @@ import { Column, Heading } from '../../components/ui';
 import { getSubtopic } from '../../content';
 import SuggestionCard from './SuggestionCard';
 
-const MAX_CARD_WIDTH = 320;
+const MIN_CARD_WIDTH = 260;
 const NEXT_CARD_VISIBLE_WIDTH = 20;
 
 export default function SuggestionStrip({ suggestions }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { spacing } = useTheme();
+  const { sizes, spacing } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const availableWidth = width - spacing.lg - spacing.md - NEXT_CARD_VISIBLE_WIDTH;
-  const cardWidth = Math.min(availableWidth, MAX_CARD_WIDTH * fontScale);
+  const availableWidth = Math.min(width, sizes.maxContentWidth) - spacing.lg - NEXT_CARD_VISIBLE_WIDTH;
+  const visibleCardCount = Math.max(1, Math.floor(availableWidth / (MIN_CARD_WIDTH * fontScale)));
+  const cardWidth = availableWidth / visibleCardCount - spacing.md;
 
   return (
     <Column $gap="xs">
