@@ -15,6 +15,7 @@ export default {
 
   mistakes: require('./steps/mistakes.json'),
   linear: require('./steps/linear.json'),
+  threePart: require('./steps/threePart.json'),
   quadratic: require('./steps/quadratic.json'),
   completingSquare: require('./steps/completingSquare.json'),
   signChart: require('./steps/signChart.json'),
