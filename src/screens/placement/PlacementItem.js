@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import GiveUpButton from '../../components/exercise/GiveUpButton';
 import OptionList from '../../components/exercise/OptionList';
 import PromptCard from '../../components/exercise/PromptCard';
-import { ActionBar, AppText, Button, ScrollContent } from '../../components/ui';
+import { ActionBar, AppText, Button, Row, ScrollContent } from '../../components/ui';
 import useHaptics from '../../hooks/useHaptics';
 import { PLACEMENT_REQUESTS } from '../../progress';
 
@@ -30,14 +30,17 @@ export default function PlacementItem({ item, itemIndex, onSubmit }) {
         )}
         <PromptCard item={item} />
         <OptionList options={item.options} selectedIndex={selectedIndex} onSelect={selectOption} />
-        <GiveUpButton onPress={() => onSubmit(null)} />
       </ScrollContent>
       <ActionBar>
-        <Button
-          title={t(isLastItem ? 'finish' : 'exercise:actions.next')}
-          disabled={selectedIndex === null}
-          onPress={() => onSubmit(selectedIndex)}
-        />
+        <Row $wrap $justify="center">
+          <GiveUpButton onPress={() => onSubmit(null)} />
+          <Button
+            title={t(isLastItem ? 'finish' : 'exercise:actions.next')}
+            style={{ flexGrow: 1 }}
+            disabled={selectedIndex === null}
+            onPress={() => onSubmit(selectedIndex)}
+          />
+        </Row>
       </ActionBar>
     </>
   );

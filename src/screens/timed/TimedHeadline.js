@@ -34,14 +34,14 @@ export default function TimedHeadline({ scopeId, summary }) {
     <Container $gap="md" $align="center">
       <IconCircle {...BADGES[outcome]} size={88} />
       <Column $gap="xs">
+        <AppText color="textMuted" align="center">
+          {getScopeName(t, scopeId)}
+        </AppText>
         <Heading variant="display" align="center">
           {title}
         </Heading>
         <AppText variant={answered === 0 ? 'body' : 'title'} align="center">
           {score}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {getScopeName(t, scopeId)}
         </AppText>
       </Column>
       {best && (
