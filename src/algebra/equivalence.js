@@ -32,5 +32,6 @@ export function areExpressionsProportional(answer, expected, options) {
   const answerValue = toExactValue(answer);
   const expectedValue = answerValue && toExactValue(expected);
   if (!expectedValue) return areSamplesProportional(answer, expected, options);
-  return arePolynomialsProportional(...crossMultiply(answerValue, expectedValue));
+  const { left, right } = crossMultiply(answerValue, expectedValue);
+  return arePolynomialsProportional(left, right);
 }

@@ -12,8 +12,10 @@ export const IMAGINARY_UNIT = '#i';
 export const isPrimeAtom = (atom) => atom[0] >= '1' && atom[0] <= '9';
 export const isVariableAtom = (atom) => atom[0] !== '#' && !isPrimeAtom(atom);
 
+const getPowerKey = (atom, exponent) => `${atom}^${exponent} `;
+
 /** Returns the term coefficient * powers, with i^2 and whole powers of a prime moved into the coefficient. */
-export function createTerm(coefficient, powers) {
+function createTerm(coefficient, powers) {
   const term = { coefficient, powers: {}, key: '' };
   Object.keys(powers)
     .sort()
@@ -23,9 +25,14 @@ export function createTerm(coefficient, powers) {
       if (isPrimeAtom(atom)) for (; exponent >= ROOT_ORDER; exponent -= ROOT_ORDER) term.coefficient *= BigInt(atom);
       if (exponent === 0) return;
       term.powers[atom] = exponent;
-      term.key += `${atom}^${exponent} `;
+      term.key += getPowerKey(atom, exponent);
     });
   return term;
+}
+
+/** Returns the term atom^exponent, for an exponent that needs no reduction. */
+export function createPower(atom, exponent) {
+  return exponent === 0 ? ONE[0] : { coefficient: 1n, powers: { [atom]: exponent }, key: getPowerKey(atom, exponent) };
 }
 
 export const createConstant = (coefficient) => (coefficient === 0n ? [] : [{ coefficient, powers: {}, key: '' }]);
@@ -33,14 +40,19 @@ export const ONE = createConstant(1n);
 
 const withCoefficient = ({ powers, key }, coefficient) => ({ coefficient, powers, key });
 
-export function combineTerms(terms) {
-  if (terms.length < 2) return terms;
-  const termsByKey = new Map();
+function combineTerms(terms) {
+  const combined = [];
+  const keys = [];
   terms.forEach((term) => {
-    const likeTerm = termsByKey.get(term.key);
-    termsByKey.set(term.key, likeTerm ? withCoefficient(term, term.coefficient + likeTerm.coefficient) : term);
+    const index = keys.indexOf(term.key);
+    if (index >= 0) {
+      combined[index] = withCoefficient(term, term.coefficient + combined[index].coefficient);
+    } else {
+      combined.push(term);
+      keys.push(term.key);
+    }
   });
-  return Array.from(termsByKey.values()).filter((term) => term.coefficient !== 0n);
+  return combined.length === terms.length ? terms : combined.filter((term) => term.coefficient !== 0n);
 }
 
 function multiplyTerms(first, second) {
@@ -57,6 +69,7 @@ function multiplyTerms(first, second) {
 export function multiplyPolynomials(first, second) {
   if (first === ONE) return second;
   if (second === ONE) return first;
+  if (first.length === 1 && second.length === 1) return [multiplyTerms(first[0], second[0])];
   return combineTerms(first.flatMap((left) => second.map((right) => multiplyTerms(left, right))));
 }
 
@@ -64,21 +77,28 @@ export const addPolynomials = (first, second) => combineTerms(first.concat(secon
 export const negatePolynomial = (polynomial) => polynomial.map((term) => withCoefficient(term, -term.coefficient));
 
 export function arePolynomialsEqual(first, second) {
-  return first.length === second.length && addPolynomials(first, negatePolynomial(second)).length === 0;
+  const isInSecond = ({ key, coefficient }) =>
+    second.some((term) => term.key === key && term.coefficient === coefficient);
+  return first.length === second.length && first.every(isInSecond);
 }
 
 /** Returns the greatest common divisor of the coefficients. */
 export const getContent = (polynomial) => polynomial.reduce((gcd, term) => getGcd(gcd, term.coefficient), 0n);
 
 export function getAtoms(polynomial) {
-  return Array.from(new Set(polynomial.flatMap((term) => Object.keys(term.powers))));
+  return Object.keys(polynomial.reduce((atoms, term) => Object.assign(atoms, term.powers), {}));
+}
+
+function sumExponents(powers) {
+  return Object.keys(powers).reduce((sum, atom) => (isVariableAtom(atom) ? sum + powers[atom] : sum), 0);
 }
 
 /** Returns the degree in atom, or the total degree in all variables if atom is omitted. */
 export function getDegree(polynomial, atom) {
-  const getTermDegree = ({ powers }) =>
-    (atom ? [atom] : Object.keys(powers).filter(isVariableAtom)).reduce((sum, name) => sum + (powers[name] ?? 0), 0);
-  return polynomial.reduce((degree, term) => Math.max(degree, getTermDegree(term)), 0);
+  return polynomial.reduce(
+    (degree, { powers }) => Math.max(degree, atom ? (powers[atom] ?? 0) : sumExponents(powers)),
+    0,
+  );
 }
 
 /** Returns the polynomial that multiplies the monomial with the given exponents, { atom: exponent }. */

@@ -1,11 +1,11 @@
 import Fraction from 'fraction.js';
 
-import { getMagnitude, raiseInteger } from './integers';
+import { raiseInteger } from './integers';
 import {
   addPolynomials,
   arePolynomialsEqual,
   createConstant,
-  createTerm,
+  createPower,
   getDegree,
   multiplyPolynomials,
   negatePolynomial,
@@ -19,23 +19,22 @@ const MAX_TERM_COUNT = 80;
 const MAX_EXPONENT = 5000;
 const MAX_DEGREE = 500;
 const MAX_COEFFICIENT = raiseInteger(10000000000n, 100);
+const MIN_COEFFICIENT = -MAX_COEFFICIENT;
+
+const hasSmallCoefficient = ({ coefficient }) => coefficient < MAX_COEFFICIENT && coefficient > MIN_COEFFICIENT;
 
 function isWithinLimits(polynomial) {
-  return (
-    polynomial.length <= MAX_TERM_COUNT && polynomial.every((term) => getMagnitude(term.coefficient) < MAX_COEFFICIENT)
-  );
+  return polynomial.length <= MAX_TERM_COUNT && polynomial.every(hasSmallCoefficient);
 }
 
 function createQuotient(numerator, denominator) {
-  const isValid = denominator.length > 0 && isWithinLimits(numerator) && isWithinLimits(denominator);
+  const isValid =
+    denominator.length > 0 && isWithinLimits(numerator) && (denominator === ONE || isWithinLimits(denominator));
   return isValid ? { numerator, denominator } : null;
 }
 
 export const fromInteger = (integer) => createQuotient(createConstant(integer), ONE);
-export const fromAtom = (atom, exponent = 1) => ({
-  numerator: [createTerm(1n, { [atom]: exponent })],
-  denominator: ONE,
-});
+export const fromAtom = (atom, exponent = 1) => ({ numerator: [createPower(atom, exponent)], denominator: ONE });
 
 export function fromFraction({ s, n, d }) {
   return createQuotient(createConstant(s * n), d === 1n ? ONE : createConstant(d));
@@ -61,15 +60,15 @@ export const invertQuotient = (quotient) => quotient && createQuotient(quotient.
 
 /** Returns the numerators of first and second over their common denominator. */
 export function crossMultiply(first, second) {
-  return [
-    multiplyPolynomials(first.numerator, second.denominator),
-    multiplyPolynomials(second.numerator, first.denominator),
-  ];
+  return {
+    left: multiplyPolynomials(first.numerator, second.denominator),
+    right: multiplyPolynomials(second.numerator, first.denominator),
+  };
 }
 
 export function addQuotients(first, second) {
   if (!first || !second) return null;
-  const [left, right] = crossMultiply(first, second);
+  const { left, right } = crossMultiply(first, second);
   return createQuotient(addPolynomials(left, right), multiplyPolynomials(first.denominator, second.denominator));
 }
 
@@ -83,19 +82,23 @@ export function multiplyQuotients(first, second) {
 
 export const divideQuotients = (first, second) => multiplyQuotients(first, invertQuotient(second));
 
+function raiseBySquaring(base, exponent) {
+  if (exponent === 1) return base;
+  const halfPower = raiseBySquaring(base, Math.floor(exponent / 2));
+  const evenPower = multiplyQuotients(halfPower, halfPower);
+  return exponent % 2 === 0 ? evenPower : multiplyQuotients(evenPower, base);
+}
+
 /** Returns base^exponent for an integer exponent. */
 export function raiseQuotient(base, exponent) {
   if (!base || Math.abs(exponent) > MAX_EXPONENT) return null;
   if (exponent < 0) return raiseQuotient(invertQuotient(base), -exponent);
   if (exponent === 0) return base.numerator.length === 0 ? null : fromInteger(1n);
-  if (exponent === 1) return base;
-  if (getDegree(base.numerator.concat(base.denominator)) * exponent > MAX_DEGREE) return null;
-  const halfPower = raiseQuotient(base, Math.floor(exponent / 2));
-  const evenPower = multiplyQuotients(halfPower, halfPower);
-  return exponent % 2 === 0 ? evenPower : multiplyQuotients(evenPower, base);
+  const degree = Math.max(getDegree(base.numerator), getDegree(base.denominator));
+  return degree * exponent > MAX_DEGREE ? null : raiseBySquaring(base, exponent);
 }
 
 export function areQuotientsEqual(first, second) {
-  const [left, right] = crossMultiply(first, second);
+  const { left, right } = crossMultiply(first, second);
   return arePolynomialsEqual(left, right);
 }

@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { getLogarithmBase, getRootIndex } from '../nodes';
-import { printMath } from '../notation';
+import { printMath, someNode } from '../notation';
 import { EULER_NUMBER, getNaturalLogarithm, raiseToFraction } from './constants';
 import { IMAGINARY_UNIT } from './polynomial';
 import {
@@ -17,6 +17,7 @@ import {
 } from './quotient';
 
 const MAX_FACTORIAL_OPERAND = 400n;
+const RATIONAL_TYPES = ['number', 'symbol', 'sum', 'product', 'fraction'];
 const CONSTANT_ATOMS = { i: IMAGINARY_UNIT, e: EULER_NUMBER, pi: '#pi' };
 const REPEATING_DECIMAL_PATTERN = /^(\d+\.\d*?)(\d+?)\2+$/;
 
@@ -76,31 +77,38 @@ const CONVERTERS = {
   abs: convertAbs,
 };
 
-const exactValues = new WeakMap();
+/** Trees are immutable, and the form rules ask about the same nodes many times. */
+function memoizeByNode(compute) {
+  const results = new WeakMap();
+  return (node) => {
+    let result = results.get(node);
+    if (result === undefined) {
+      result = compute(node);
+      results.set(node, result);
+    }
+    return result;
+  };
+}
 
 /**
  * Returns the expression node as a quotient of polynomials. Returns null if node is undefined, too large, or applies
  * a function such as a root to a variable.
  */
-export function toExactValue(node) {
-  let value = exactValues.get(node);
-  if (value === undefined) {
-    value = CONVERTERS[node.type](node, toExactValue);
-    exactValues.set(node, value);
-  }
-  return value;
-}
+export const toExactValue = memoizeByNode((node) => CONVERTERS[node.type](node, toExactValue));
 
 /** Returns the value of node as a Fraction, or null unless it is a rational constant. */
-export function toRational(node) {
-  return toFraction(toExactValue(node));
+export const toRational = memoizeByNode((node) => toFraction(toExactValue(node)));
+
+function isRationalFunction(tree) {
+  const isFunction = (node) =>
+    node.type === 'power' ? toRational(node.exponent)?.d !== 1n : !RATIONAL_TYPES.includes(node.type);
+  return !someNode(tree, isFunction);
 }
 
 /** Like toExactValue, but each root, logarithm or other function is left unevaluated, as a variable of its own. */
 export function toFormalValue(node) {
-  if (['number', 'symbol', 'sum', 'product', 'fraction'].includes(node.type)) {
-    return CONVERTERS[node.type](node, toFormalValue);
-  }
+  if (isRationalFunction(node)) return toExactValue(node);
+  if (['sum', 'product', 'fraction'].includes(node.type)) return CONVERTERS[node.type](node, toFormalValue);
   const exponent = node.type === 'power' && toRational(node.exponent);
   if (exponent && exponent.d === 1n) return raiseQuotient(toFormalValue(node.base), exponent.valueOf());
   return fromAtom(JSON.stringify(node));

@@ -4,8 +4,8 @@ import { getAtoms, getContent } from '../exact/polynomial';
 import { toRational } from '../exact/toExactValue';
 import { findFirstResult, getVariableNames, hasVariable } from '../nodes';
 import { findExpandedFault } from './expanded';
-import { findLikeTerms } from './simplified';
-import { createTerm, getIntegerPolynomial, getTerms, isGroupedSum } from './terms';
+
+import { createTerm, getIntegerPolynomial, isGroupedSum } from './terms';
 
 function findSumFault(sum, isWholeAnswer) {
   const polynomial = getIntegerPolynomial(sum);
@@ -20,7 +20,7 @@ function findSumFault(sum, isWholeAnswer) {
     if (isWholeAnswer) return createHint('notFactored', { part: sum });
     return createHint(hasCommonFactor ? 'commonFactor' : 'reducibleFactor', { part: sum });
   }
-  return findLikeTerms(getTerms(sum)) ?? findExpandedFault(sum);
+  return findExpandedFault(sum);
 }
 
 function findFactorFault(factor) {

@@ -3,7 +3,7 @@ import { toExactValue, toRational } from '../exact/toExactValue';
 import { findFirstResult, hasImaginaryUnit, hasVariable, isConstant } from '../nodes';
 import { getChildren } from '../notation';
 import { findFractionFault, hasRadical, hasVariableDenominator, isProperFraction } from './simplifiedFraction';
-import { findRadicalFault, toRadical } from './simplifiedRadical';
+import { findRadicalFault, isFractionalPower, toRadical } from './simplifiedRadical';
 import { createTerm, findPair, getBase, getKey, getTerms, hasValue, isGroupedSum, isNumber, joinTerms } from './terms';
 
 const reportArithmetic = (part) => createHint('unfinishedArithmetic', { part });
@@ -42,17 +42,17 @@ function findFactorFault(factor, options) {
 }
 
 function hasUnfinishedCoefficient(term, { allowsIdentities }) {
-  const [coefficient, ...otherCoefficients] = term.numerators.filter(isNumber);
-  const [divisor, ...otherDivisors] = term.denominators.filter(isNumber);
-  if (otherCoefficients.length > 0 || otherDivisors.length > 0) return true;
-  if (term.factors.length === 1) return false;
-  if (divisor && hasValue(divisor, 1)) return true;
-  if (allowsIdentities || !coefficient) return false;
-  return hasValue(coefficient, 0) || (hasValue(coefficient, 1) && term.fractions.length === 0);
+  const coefficients = term.numerators.filter(isNumber);
+  const divisors = term.denominators.filter(isNumber);
+  if (coefficients.length > 1 || divisors.length > 1 || divisors.some((divisor) => hasValue(divisor, 1))) return true;
+  const isIdentity = (coefficient) =>
+    hasValue(coefficient, 0) || (hasValue(coefficient, 1) && term.fractions.length === 0);
+  return !allowsIdentities && coefficients.some(isIdentity);
 }
 
 function findUncombinedFactors(term) {
   const symbolicFactors = term.factors.filter((factor) => !isNumber(factor));
+  if (symbolicFactors.length < 2) return null;
   const radicals = findPair(symbolicFactors.filter(toRadical), (factor) => toRadical(factor).index);
   if (radicals) return createHint('separateRadicals', { first: radicals[0], second: radicals[1] });
 
@@ -62,10 +62,11 @@ function findUncombinedFactors(term) {
     factor !== irrationalSum && (hasRadical(factor) || (hasImaginaryUnit(factor) && hasImaginaryUnit(irrationalSum)));
   if (irrationalSum && term.numerators.some(isMultiplier)) return createHint('notMultipliedOut', { part: term.node });
 
-  const powers = findPair(
-    symbolicFactors.filter((factor) => !isGroupedSum(factor) && !toRadical(factor)),
-    (factor) => getKey(getBase(factor)),
-  );
+  const plainPowers = symbolicFactors.filter((factor) => !isGroupedSum(factor) && !toRadical(factor));
+  const roots = symbolicFactors.filter((factor) => factor.type === 'root' || isFractionalPower(factor));
+  const powers =
+    findPair(plainPowers, (factor) => getKey(getBase(factor))) ??
+    findPair(roots, (factor) => getKey(getBase(factor.radicand ?? factor)));
   return powers && createHint('repeatedBase', { first: powers[0], second: powers[1] });
 }
 

@@ -1,29 +1,35 @@
 import { createHint } from '../createHint';
 import { getGcd } from '../exact/integers';
 import { getContent, getDegree } from '../exact/polynomial';
+import { toFormalValue } from '../exact/toExactValue';
 import { haveCommonFactor } from '../exact/univariate';
 import { createNumber, createProduct, hasImaginaryUnit, hasVariable, isDecimal } from '../nodes';
-import { getChildren } from '../notation';
-import { toRadical } from './simplifiedRadical';
-import { getBase, getIntegerPolynomial, getTerms, isGroupedSum, isNumber } from './terms';
+import { getChildren, someNode } from '../notation';
+import { isFractionalPower, toRadical } from './simplifiedRadical';
+import { getBase, getTerms, isGroupedSum, isNumber } from './terms';
 
 const MAX_GCD_DEGREE = 40;
+const UNIT = createNumber(1);
 
-/** Whether node has a radical outside any logarithm or exponent. */
+/** Whether node has a radical outside any logarithm or exponent. In a sum, x^(1/2) counts as one. */
 export function hasRadical(node) {
-  if (toRadical(node)) return true;
+  if (toRadical(node) || (isGroupedSum(node) && someNode(node, isFractionalPower))) return true;
   if (node.type === 'power') return hasRadical(node.base);
   return node.type !== 'log' && getChildren(node).some(hasRadical);
 }
 
-const getSidePolynomial = (factors) => getIntegerPolynomial(createProduct([createNumber(1), ...factors]));
+/** Returns the numerator and denominator of term as polynomials, up to a constant, or null if they are too large. */
+function getSidePolynomials({ numerators, denominators }) {
+  const values = [numerators, denominators].map((factors) => toFormalValue(createProduct([UNIT, ...factors])));
+  return values.every(Boolean) ? values.map((value) => value.numerator) : null;
+}
 
 export const hasVariableDenominator = (term) => term.denominators.some(hasVariable);
 
 /** Whether term has a variable denominator of higher degree than its numerator. */
 export function isProperFraction(term) {
-  const polynomials = [term.numerators, term.denominators].map(getSidePolynomial);
-  return polynomials.every(Boolean) && getDegree(polynomials[0]) < getDegree(polynomials[1]);
+  const polynomials = getSidePolynomials(term);
+  return polynomials !== null && getDegree(polynomials[0]) < getDegree(polynomials[1]);
 }
 
 function isComplexFraction(term) {
@@ -36,14 +42,12 @@ function isComplexFraction(term) {
 }
 
 function findCommonFactor(term) {
-  const polynomials = [term.numerators, term.denominators].map(getSidePolynomial);
-  if (!polynomials.every(Boolean)) {
-    const numbers = term.factors.filter(isNumber);
-    const hasDecimalRatio = numbers.some(isDecimal) && term.denominators.some(isNumber);
-    return hasDecimalRatio ? createHint('decimalInFraction', { part: term.node }) : null;
-  }
+  const hasDecimal = term.factors.some((factor) => getTerms(factor).some((inner) => inner.factors.some(isDecimal)));
+  if (hasDecimal && term.denominators.some(isNumber)) return createHint('decimalInFraction', { part: term.node });
+  const polynomials = getSidePolynomials(term);
+  if (!polynomials) return null;
   const divisor = getGcd(getContent(polynomials[0]), getContent(polynomials[1]));
-  if (divisor > 1n) return createHint('notLowestTerms', { part: term.node, divisor: String(divisor) });
+  if (divisor > 1n && !hasDecimal) return createHint('notLowestTerms', { part: term.node, divisor: String(divisor) });
   const isTooLarge = polynomials.flat().length > 2 && getDegree(polynomials.flat()) > MAX_GCD_DEGREE;
   return isTooLarge || haveCommonFactor(polynomials) ? createHint('uncanceledFactor', { part: term.node }) : null;
 }

@@ -8,15 +8,17 @@ import { getIntegerPolynomial } from './terms';
 
 const MAX_RADICAND_DEGREE = 24;
 
+export const isFractionalPower = (node) => node.type === 'power' && toRational(node.exponent)?.d > 1n;
+
 /**
  * Returns { radicand, index } for a root, or for a fractional power of anything but a variable or a sum of variables,
  * and null otherwise. x^(3/2) is a simplified power, but 8^(1/2) is an unsimplified root.
  */
 export function toRadical(node) {
   if (node.type === 'root') return { radicand: node.radicand, index: toRational(getRootIndex(node))?.valueOf() };
-  if (node.type !== 'power' || node.base.type === 'constant') return null;
+  if (!isFractionalPower(node) || node.base.type === 'constant') return null;
+  if (hasVariable(node.base) && node.base.type !== 'product') return null;
   const exponent = toRational(node.exponent);
-  if (!exponent || exponent.d === 1n || (hasVariable(node.base) && node.base.type !== 'product')) return null;
   return {
     radicand: { type: 'power', base: node.base, exponent: createNumber(exponent.n) },
     index: Number(exponent.d),
@@ -36,7 +38,7 @@ export function findRadicalFault(node) {
   const { radicand, index } = toRadical(node);
   const polynomial = getIntegerPolynomial(radicand);
   if (!polynomial) return createHint('fractionInRadical', { part: node });
-  if (!Number.isInteger(index) || index < 2 || polynomial.length === 0)
+  if (!Number.isInteger(index) || index < 2 || polynomial.length === 0 || radicand.type === 'root')
     return createHint('unfinishedArithmetic', { part: node });
   if (index % 2 === 0 && toRational(radicand)?.s < 0n) return createHint('negativeRadicand', { part: node });
 

@@ -5,7 +5,7 @@ import { getChildren, printMath } from '../notation';
 export const isNumber = (node) => node.type === 'number';
 export const isGroupedSum = (node) => node.type === 'sum' && node.terms.length > 1;
 
-export const hasValue = (node, value) => toRational(node)?.equals(value) ?? false;
+export const hasValue = (node, integer) => toRational(node)?.valueOf() === integer;
 
 function collectFactors(node, term, side, isInFraction) {
   if (node.type === 'sum' && node.terms.length === 1) {
@@ -66,6 +66,7 @@ export function getIntegerPolynomial(node) {
   const value = toFormalValue(node);
   if (!value || value.denominator.length !== 1 || value.denominator[0].key !== '') return null;
   const divisor = value.denominator[0].coefficient;
+  if (divisor === 1n) return value.numerator;
   if (value.numerator.some((term) => term.coefficient % divisor !== 0n)) return null;
   return value.numerator.map(({ coefficient, powers, key }) => ({ coefficient: coefficient / divisor, powers, key }));
 }

@@ -6,7 +6,7 @@ import { mapChildren } from '../notation';
  * variable even where the parser read a constant or a function name.
  */
 export function normalizeTree(tree, variables) {
-  if (tree.type === 'number') return tree;
+  if (tree.type === 'number' || (tree.type === 'symbol' && !tree.subscript)) return tree;
   if (tree.type === 'group') return normalizeTree(tree.body, variables);
   const node = mapChildren(tree, (child) => normalizeTree(child, variables));
   if (node.type === 'symbol' || !variables.includes(node.name)) return node;

@@ -8,27 +8,32 @@ export default class TokenStream {
   constructor(tokens, text) {
     this.tokens = tokens;
     this.text = text;
-    this.index = 0;
+    this.moveTo(0);
     this.delimiters = [];
   }
 
-  peek(offset = 0) {
+  moveTo(index) {
+    this.index = index;
+    this.current = this.tokens[index] ?? END_TOKEN;
+  }
+
+  peek(offset) {
     return this.tokens[this.index + offset] ?? END_TOKEN;
   }
 
   read() {
-    const token = this.peek();
-    this.index += 1;
+    const token = this.current;
+    this.moveTo(this.index + 1);
     return token;
   }
 
   isAt(types) {
-    return types.includes(this.peek().type);
+    return types.includes(this.current.type);
   }
 
   /** Reads the next token if its type is one of types, and returns that type or null. */
   accept(types) {
-    return this.isAt(types) ? this.read().type : null;
+    return types.includes(this.current.type) ? this.read().type : null;
   }
 
   expectClosing(types) {

@@ -20,13 +20,15 @@ const createNumber = (value) => ({ type: 'number', value, isRepeating: false });
 
 function createChainParser(kind, operatorTypes, parseOperand) {
   return (stream) => {
-    const operands = [parseOperand(stream)];
+    const firstOperand = parseOperand(stream);
+    if (!stream.isAt(operatorTypes)) return firstOperand;
+    const operands = [firstOperand];
     const operators = [];
     while (stream.isAt(operatorTypes)) {
       operators.push(stream.read().type);
       operands.push(parseOperand(stream));
     }
-    return operators.length === 0 ? operands[0] : { type: 'chain', kind, operands, operators };
+    return { type: 'chain', kind, operands, operators };
   };
 }
 
@@ -77,10 +79,10 @@ function isAtImplicitFactor(stream) {
 }
 
 function parseImplicitFactor(stream) {
-  const followsNumber = stream.peek(-1).type === 'number';
-  const followsScript = ['^', '_'].includes(stream.peek(-2).type);
-  const isSecondNumber = stream.isAt(['number']) && followsNumber && !(followsScript && stream.peek().followsSpace);
-  if (isSecondNumber) stream.fail('incomplete');
+  if (stream.current.type === 'number' && stream.peek(-1).type === 'number') {
+    const followsScript = ['^', '_'].includes(stream.peek(-2).type);
+    if (!followsScript || !stream.current.followsSpace) stream.fail('incomplete');
+  }
   return { operator: '', node: parsePower(stream) };
 }
 
@@ -136,7 +138,7 @@ function parseSubscript(stream) {
 function acceptInverseMark(stream) {
   const texts = [0, 1, 2, 3, 4, 5].map((offset) => stream.peek(offset).value ?? stream.peek(offset).type);
   const mark = ['^(-1)', '^-1'].find((candidate) => texts.join('').startsWith(`${candidate}(`));
-  if (mark) stream.index += mark.length;
+  if (mark) stream.moveTo(stream.index + mark.length);
   return Boolean(mark);
 }
 
@@ -144,7 +146,7 @@ function acceptInverseMark(stream) {
 function parseLetter(stream, name) {
   if (FUNCTION_LETTERS.includes(name)) {
     const isInverse = acceptInverseMark(stream);
-    const isCall = isInverse || (stream.isAt(['(']) && !stream.peek().followsSpace);
+    const isCall = isInverse || (stream.isAt(['(']) && !stream.current.followsSpace);
     if (isCall) return { type: 'call', name, isInverse, args: parseArguments(stream) };
   }
   const subscript = parseSubscript(stream);

@@ -1,11 +1,11 @@
 import NotationError from './NotationError';
 
 const WORDS = 'nthRoot|sqrt|cbrt|abs|log|ln|piecewise|pi|inf|or|and|sum|binom|system|det|augmented|overline';
-const OPERATORS = String.raw`<=>|<->|<=|>=|=>|->|\.\.\.|[-+±∓*/÷∘^_!%°=≠<>≈∈∩()[\]{}|,;?√∛∜∅]`;
+const OPERATORS = String.raw`[+±∓*/÷∘^_!%°≠≈∈∩()[\]{}|,;?√∛∜∅]|->?|<=>|<->|[<>]=?|=>?|\.\.\.`;
 
 function createTokenPattern(separators) {
   const number = String.raw`\d+\.\d+\.\.\.|\d+(?:[${separators}]\d+)?|\.\d+`;
-  return new RegExp(String.raw`(\s*)(?:(${number})|#(\d+)|(${WORDS})|([a-zΔ])|(${OPERATORS}))`, 'iy');
+  return new RegExp(String.raw`(\s*)(?:(${number})|#(\d+)|(?=[a-z]{2})(${WORDS})|([a-zΔ])|(${OPERATORS}))`, 'iy');
 }
 
 const POINT_TOKEN_PATTERN = createTokenPattern('.');
@@ -45,7 +45,7 @@ function createLetterToken(letter, language) {
   return { type: 'letter', value: letter };
 }
 
-function createToken([, , number, slotIndex, word, letter, operator], language) {
+function createToken({ 2: number, 3: slotIndex, 4: word, 5: letter, 6: operator }, language) {
   if (number) return { type: 'number', value: number.replace(',', '.') };
   if (slotIndex) return { type: 'slot', value: Number(slotIndex) };
   if (word) return { type: WORDS_BY_LOWER_CASE.get(word.toLowerCase()) };

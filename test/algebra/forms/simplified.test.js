@@ -122,6 +122,27 @@ describeAnswers(
     },
     'x + 1': {
       'sqrt(x^2 + 2x + 1)': 'wrongForm',
+      '0.5(2x^2 - 2)/(x - 1)': 'wrongForm',
+      '(0.5x + 0.5)/0.5': 'wrongForm',
+    },
+    'x - 1': {
+      '(x^(1/2) + 1)(x^(1/2) - 1)': 'wrongForm',
+    },
+    'sqrt(x) - 1': {
+      'x^(1/2) - 1': 'correct',
+      '(x - 1)/(x^(1/2) + 1)': 'wrongForm',
+    },
+    'x^(5/6)': {
+      'nthRoot(x^5, 6)': 'correct',
+      'sqrt(x)cbrt(x)': 'wrongForm',
+      'x^(1/3)sqrt(x)': 'wrongForm',
+    },
+    'x^(1/4)': {
+      'sqrt(sqrt(x))': 'wrongForm',
+    },
+    '0.5/x': {
+      '0.5/x': 'correct',
+      '1/(2x)': 'correct',
     },
     '2sqrt(x + 1)': {
       'sqrt(4x + 4)': 'wrongForm',
