@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createSampleProgress } from '../../dev/sampleProgress';
 import { FAKE_START_TIME, readStoredRecord } from '../fakes';
 import { renderApp, tapControl } from './support/renderApp';
+import { tapTab } from './support/tapTab';
 
 const progress = createSampleProgress(FAKE_START_TIME);
 
 async function openResetDialog() {
   const services = await renderApp({ settings: { language: 'es' }, progress });
-  await tapControl('Perfil');
+  await tapTab('Perfil');
   await tapControl('Borrar el progreso');
   return services;
 }
@@ -18,9 +19,9 @@ test('check 11: confirming Reset clears the stars, empties Review and keeps the 
 
   await tapControl('Borrar');
 
-  await tapControl('Mapa');
+  await tapTab('Mapa');
   expect(screen.getAllByRole('button', { name: /, 0 de \d+ estrellas$/ })).toHaveLength(23);
-  await tapControl('Repaso');
+  await tapTab('Repaso');
   expect(screen.getByText('Primero practica algunos subtemas.')).toBeOnTheScreen();
   expect(readStoredRecord(storage, 'settings').language).toBe('es');
 });

@@ -8,7 +8,7 @@ function scrollToHeading(page, name) {
 
 /** The topic glyphs draw after the Map's first frame. */
 function waitForGlyphs({ page }) {
-  return page.locator('svg').first().waitFor();
+  return page.locator('[role=math] svg').first().waitFor();
 }
 
 function openCredits({ page, t }) {
@@ -47,6 +47,7 @@ export default [
     scenario: 'placed',
     route: 'Map',
     params: { highlightedSubtopicId: 'exponential-functions' },
+    prepare: waitForGlyphs,
   },
   { name: 'map-complete', scenario: 'complete', prepare: waitForGlyphs },
   { name: 'topic', prepare: ({ page, t }) => clickButton(page, t('curriculum:topics.linear-equations')) },
