@@ -1,5 +1,6 @@
 export * from './formatMath';
 export * from './formatters';
+export * from './gridCurves';
 export * from './intervals';
 export * from './messages';
 export * from './numbers';
