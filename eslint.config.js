@@ -59,5 +59,6 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.config.js', 'plugins/**', 'scripts/**', 'test/**'], languageOptions: { globals: globals.node } },
+  { files: ['scripts/benchmark/workloads/**'], languageOptions: { globals: { print: 'readonly' } } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
 ]);
