@@ -15,6 +15,8 @@ const readOutputJson = (fileName) => JSON.parse(readFileSync(path.join(OUTPUT_DI
 runExpo([
   'export',
   ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+  // Release builds write a source map, which takes the debug tables out of the bytecode.
+  '--source-maps',
   '--dump-assetmap',
   '--output-dir',
   OUTPUT_DIRECTORY,

@@ -74,6 +74,10 @@ describe('the iOS project', () => {
     expect(readProjectFile('ios/Equis/Info.plist')).not.toContain('UsageDescription');
   });
 
+  test('writes a source map, which keeps debug tables out of the bytecode', () => {
+    expect(readProjectFile('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+  });
+
   test('declares no tracking', () => {
     expect(readProjectFile('ios/Equis/PrivacyInfo.xcprivacy')).toMatch(/<key>NSPrivacyTracking<\/key>\s*<false\/>/);
   });
