@@ -1,3 +1,4 @@
+export * from './claims';
 export * from './formatMath';
 export * from './formatters';
 export * from './gridCurves';

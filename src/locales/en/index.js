@@ -15,6 +15,7 @@ export default {
 
   mistakes: require('./steps/mistakes.json'),
   linear: require('./steps/linear.json'),
+  terms: require('./steps/terms.json'),
   threePart: require('./steps/threePart.json'),
   quadratic: require('./steps/quadratic.json'),
   completingSquare: require('./steps/completingSquare.json'),

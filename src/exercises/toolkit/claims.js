@@ -1,0 +1,4 @@
+/** Returns a True/False statement that claims given and result have the same solutions. Its text shows both. */
+export function createEquivalenceStatement(given, result, values = {}) {
+  return { values: { given, result, ...values }, claim: `${given} <=> ${result}` };
+}
