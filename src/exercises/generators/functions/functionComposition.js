@@ -186,7 +186,7 @@ export default {
       return { math, values: { input, middle, output, claimed: isTrue ? output : other }, claim: [] };
     },
     negativeInnerValue(random, isTrue) {
-      const [value, shift] = [random.drawInteger(1, 4), random.drawInteger(6, 10)];
+      const [value, shift] = [random.drawInteger(1, 3), random.drawInteger(6, 10)];
       const square = (value - shift) ** 2;
       const results = [square, value ** 2 - shift];
       return createEqualityStatement({ f: [1, 0, 0], g: [1, -shift] }, `f(g(${value}))`, results, isTrue);

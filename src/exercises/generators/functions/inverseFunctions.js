@@ -43,14 +43,24 @@ function isolateOutput(operations, makesMistake) {
 
 const swapLastTwo = (operations) => [...operations.slice(0, -2), ...operations.slice(-2).reverse()];
 
+function formatReciprocal(operations) {
+  const [type, operand] = operations[operations.length - 1];
+  return type === 'divide'
+    ? formatMath`${operand}/${formatOperations(operations.slice(0, -1))}`
+    : formatMath`1/${formatOperations(operations)}`;
+}
+
 function createProblem(operations) {
+  const operands = operations.map(([, operand]) => operand).filter(Boolean);
+  // With a repeated number, a step would not show which operation it undoes.
+  if (new Set(operands).size < operands.length) return null;
   const formula = formatOperations(operations);
   const createConclusion = (answer) => createConclusionStep('conclude', `${INVERSE_NAME} = ${answer}`);
 
   function solve(makesMistake) {
     const nameStep = createPremiseStep('nameOutput', `y = ${formula}`);
     const createShortcut = (answer) => ({ steps: [nameStep, createConclusion(answer)], answer });
-    if (makesMistake('takeReciprocal')) return createShortcut(formatMath`1/${formula}`);
+    if (makesMistake('takeReciprocal')) return createShortcut(formatReciprocal(operations));
     if (makesMistake('negateFormula')) return createShortcut(formatMath`-${formula}`);
 
     const keepsOrder = operations.length > 1 && makesMistake('keepOrder');
