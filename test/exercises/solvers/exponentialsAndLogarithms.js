@@ -26,10 +26,65 @@ function solveDomain({ math, figure }) {
   return { answer: getDomainStatement('f(x)'), definitions };
 }
 
+const solveWithSubstitution = (prompt) => ({ ...readPrompt(prompt), definitions: ['u = e^x'] });
+
+/** Returns initial after applyPeriod has changed it periodCount times. */
+function simulatePeriods(initial, periodCount, applyPeriod) {
+  return Array.from({ length: periodCount }).reduce(applyPeriod, initial);
+}
+
+const simulateGrowth =
+  (factor) =>
+  ({ initial, time }) => ({ A: simulatePeriods(initial, time, (amount) => amount * factor) });
+const simulateHalfLives = ({ initial, time, halfLife }) => ({
+  A: simulatePeriods(initial, time / halfLife, (amount) => amount / 2),
+});
+const simulateDecline = ({ initial, time, rate }) => ({
+  A: simulatePeriods(initial, time, (amount) => amount - (amount * rate) / 100),
+});
+
+function simulateInterest({ periodMonths, totalMonths }) {
+  return ({ initial, rate }) => ({
+    A: simulatePeriods(initial, totalMonths / periodMonths, (amount) => amount + (amount * rate * periodMonths) / 1200),
+  });
+}
+
+function solveDecayTime({ initial, later, time, target }) {
+  const getTimeToReach = (amount) => (time * Math.log(amount / initial)) / Math.log(later / initial);
+  return { t: getTimeToReach(target), h: getTimeToReach(initial / 2) };
+}
+
+const GROWTH_SOLVERS = {
+  cells: simulateGrowth(2),
+  algae: simulateGrowth(2),
+  views: simulateGrowth(3),
+  medicine: simulateHalfLives,
+  isotope: simulateHalfLives,
+  pesticide: simulateHalfLives,
+  savings: simulateInterest({ periodMonths: 6, totalMonths: 12 }),
+  loan: simulateInterest({ periodMonths: 3, totalMonths: 6 }),
+  creditCard: simulateInterest({ periodMonths: 1, totalMonths: 2 }),
+  car: simulateDecline,
+  forest: simulateDecline,
+  subscribers: simulateDecline,
+  medicineTime: solveDecayTime,
+  isotopeTime: solveDecayTime,
+  pesticideTime: solveDecayTime,
+};
+
+function solveGrowthAndDecay({ promptName, values }) {
+  const numbers = Object.fromEntries(Object.entries(values).map(([name, value]) => [name, Number(value)]));
+  return { solutions: [GROWTH_SOLVERS[promptName](numbers)] };
+}
+
 export default {
   'exponential-functions': solveExponentialFunction,
   'common-base-equations': readPrompt,
   'evaluate-logarithms': readPrompt,
   'logarithmic-functions': solveDomain,
+  'expand-logarithms': readPrompt,
+  'condense-logarithms': readPrompt,
   'logarithmic-equations': readPrompt,
+  'exponential-equations-with-logarithms': solveWithSubstitution,
+  'growth-and-decay': solveGrowthAndDecay,
 };

@@ -57,7 +57,7 @@ function createConstantProblem(base, exponent, degree) {
 
   function solve(makesMistake) {
     const power = formatPower(base, degree);
-    if (makesMistake('equateWithValue', { value, power })) {
+    if (degree > 0 && makesMistake('equateWithValue', { value, power })) {
       return finishLinear({ base, steps: [], left: exponent, right: [0, value] }, makesMistake);
     }
     const foundDegree = findExponent(base, degree, makesMistake);

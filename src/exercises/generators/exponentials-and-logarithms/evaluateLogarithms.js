@@ -104,7 +104,7 @@ function createChangeOfBaseProblem(commonBase, baseExponent, argumentExponent) {
   const formatQuotient = (numbers) => numbers.map((number) => formatLog(commonBase, number)).join('/');
 
   function solve(makesMistake) {
-    if (makesMistake('divideArgumentByBase', { value, base })) {
+    if (value.gt(1) && base.gt(1) && makesMistake('divideArgumentByBase', { value, base })) {
       return {
         steps: [createEqualStep('combine', formatValue(value.div(base)))],
         answer: formatValue(value.div(base)),

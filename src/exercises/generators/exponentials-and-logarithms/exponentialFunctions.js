@@ -143,6 +143,7 @@ function createTwoValuesProblem({ a, base, gap }) {
   function solve(makesMistake) {
     const b = takeRoot(base, gap, makesMistake);
     const foundA = makesMistake('firstValueAsInitial', { first }) ? first : createFraction(first, b);
+    if (!isInteger(foundA)) return null;
     const steps = [
       createPremiseStep('substituteValues', `system(ab = ${first}, ab^${1 + gap} = ${second})`),
       createPremiseStep('divideEquations', formatMath`b^${gap} = ${getPower(base, gap)}`),
