@@ -19,6 +19,10 @@ test('createFunction returns NaN at a pole', () => {
   expect(createFunction('1/(t^2 - 2)', 't')(Math.SQRT2)).toBeNaN();
 });
 
+test('createInverse inverts a shifted cube', () => {
+  expect(createInverse('(x - 2)^3 + 6')(23)).toBeCloseTo(2 + Math.cbrt(17));
+});
+
 test('createInverse rejects a function that is not one-to-one', () => {
   expect(() => createInverse('x^2')(4)).toThrow('more than once');
 });

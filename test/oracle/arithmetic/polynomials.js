@@ -79,7 +79,7 @@ function findSimpleRoots(polynomial) {
       );
       const correction = divide(residual, slope);
       errors[index] = 3 * correction.error;
-      hasConverged &&= isZero(residual);
+      hasConverged &&= isZero(correction);
       roots[index] = createScalar(root.re - correction.re, root.im - correction.im);
     });
     if (hasConverged) return roots.map(({ re, im }, index) => snapToFraction(createScalar(re, im, errors[index])));
