@@ -4,7 +4,6 @@ import {
   createFraction,
   formatAlternatives,
   formatMath,
-  formatOperand,
   formatPolynomial,
   formatRadical,
   formatSum,
@@ -41,7 +40,7 @@ function formatFactoredGroup({ variable, a, middle }, extraTerms = []) {
   return formatMath`${a}(${content})`;
 }
 
-const formatHalving = ({ middle, square }) => `(${formatOperand(middle)} ÷ 2)^2 = ${formatValue(square)}`;
+const formatHalving = ({ middle, square }) => `(${formatValue(middle)} ÷ 2)^2 = ${formatValue(square)}`;
 
 /** Writes the completed group as a square. Returns its variable, coefficient, center and math. */
 function createSquare({ variable, a, middle, half }, makesMistake) {

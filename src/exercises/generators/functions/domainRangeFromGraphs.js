@@ -122,7 +122,7 @@ export default {
       return createCoverageStatement(pieces, X_AXIS, getProjection(pieces, Y_AXIS), isTrue);
     },
     openDot(random, isTrue) {
-      const piece = drawSegment(random, random.shuffle(['closed', 'open']));
+      const piece = drawSegment(random);
       return createCoverageStatement([piece], X_AXIS, [toggleEnds(projectPiece(piece, X_AXIS))], isTrue);
     },
     turningPoint(random, isTrue) {

@@ -103,7 +103,9 @@ function createGraphProblem(transformed) {
     if (!stretch) return null;
     const omitsStretch = !isShiftOnly && makesMistake('functions:shared.mistakes.assumeUnitStretch', { a });
     const { steps, answer } = writeFormula({ parent, a: omitsStretch ? 1 : stretch.a, ...shifts }, makesMistake);
-    const firstStep = createFactStep('readKeyPoint', `(h, k) = ${formatPoint(shifts.h, shifts.k)}`);
+    const firstStep = createFactStep('readKeyPoint', `(h, k) = ${formatPoint(shifts.h, shifts.k)}`, {
+      context: isShiftOnly ? undefined : 'stretched',
+    });
     return { steps: [firstStep, stretch.steps, steps], answer };
   }
 

@@ -25,7 +25,7 @@ function createPiece(inputs, heights, [start, end]) {
   return { points: inputs.map((x, index) => [x, heights[index]]), start, end };
 }
 
-export function drawSegment(random, endKinds = drawEndKinds(random)) {
+export function drawSegment(random, endKinds = drawMixedEndKinds(random)) {
   return createPiece(drawGridInputs(random, 2, { minGap: 4, maxGap: 9 }), random.drawDistinct(2, -5, 5), endKinds);
 }
 

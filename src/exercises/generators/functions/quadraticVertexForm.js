@@ -64,14 +64,17 @@ function createGraphProblem(a, [h, k], run) {
 
   function solve(makesMistake) {
     const vertex = readShifts({ h, k }, makesMistake);
-    const shift = writeHorizontalShift(vertex.h, makesMistake);
-    const stretch = findStretch({ parent, h: shift, k: vertex.k }, point, makesMistake);
+    const stretch = findStretch({ parent, ...vertex }, point, makesMistake);
     if (!stretch) return null;
     const omitsStretch = makesMistake('functions:shared.mistakes.assumeUnitStretch', { a });
-    const answer = formatVertexForm(omitsStretch ? 1 : stretch.a, shift, vertex.k);
+    const answer = formatVertexForm(
+      omitsStretch ? 1 : stretch.a,
+      writeHorizontalShift(vertex.h, makesMistake),
+      vertex.k,
+    );
     const steps = [
       createFactStep('readVertex', `(h, k) = ${formatPoint(vertex.h, vertex.k)}`),
-      createPremiseStep('insertVertex', `f(x) = ${formatVertexForm('a', shift, vertex.k)}`),
+      createPremiseStep('insertVertex', `f(x) = ${formatVertexForm('a', vertex.h, vertex.k)}`),
       stretch.steps,
       createConclusionStep('insertCoefficient', `f(x) = ${answer}`),
     ];

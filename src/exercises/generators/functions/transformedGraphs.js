@@ -1,5 +1,12 @@
 import { solveLinear } from '../../steps/linear';
-import { createEquivalentStep, createPremiseStep, formatMath, formatPoint, formatValue } from '../../toolkit';
+import {
+  createEquivalentStep,
+  createPremiseStep,
+  formatMath,
+  formatPoint,
+  formatValue,
+  isInteger,
+} from '../../toolkit';
 
 // A transformed function { parent, a, h, k } is a * parent(x - h) + k. Its key point, such as a vertex, is (h, k).
 
@@ -38,7 +45,7 @@ export function findStretch({ parent, h, k }, [x, y], makesMistake) {
   const factor = parent.evaluate(x - h);
   if (!Number.isInteger(factor) || factor === 0) return null;
   const { steps, value } = solveLinear({ left: [factor, k], right: [0, y], variable: 'a' }, makesMistake);
-  if (value.equals(0) || value.abs().gt(MAX_PLAUSIBLE_STRETCH)) return null;
+  if (value.equals(0) || value.abs().gt(MAX_PLAUSIBLE_STRETCH) || !isInteger(value.mul(2))) return null;
   const substitution = formatMath`a${parent.format(formatMath`${formatValue(x)} - ${h}`)} + ${k} = ${y}`;
   const openingSteps = [
     createPremiseStep('functions:shared.steps.substitutePoint', substitution, { point: formatPoint(x, y) }),
