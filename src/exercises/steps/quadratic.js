@@ -42,44 +42,52 @@ function getFactoringSentence([a, b, c], roots, variable) {
   return ['factorMonic', { first: roots[0].neg(), second: roots[1].neg(), sum: b, product: c }];
 }
 
-/** Solves by factoring. The discriminant must be a perfect square. */
-export function solveByFactoring(coefficients, makesMistake, { variable = 'x' } = {}) {
+const negateRoots = (values) => values.map((value) => value.neg());
+
+/** Returns the steps up to the factored equation, and the root of each distinct factor in the order shown. */
+export function factorQuadratic(coefficients, makesMistake, { variable = 'x' } = {}) {
   const divisor = getGcd(...coefficients) * Math.sign(coefficients[0]);
   const reduced = coefficients.map((coefficient) => coefficient / divisor);
   const trueRoots = getRationalRoots(reduced, getDiscriminant(reduced));
-  const negateRoots = (values) => values.map((value) => value.neg());
-  const hasLinearTerm = reduced[1] !== 0;
-
   const middleTerm = formatMath`${reduced[1]}${variable}`;
-  const swapsSigns = hasLinearTerm && makesMistake('quadratic:mistakes.swapFactorSigns', { middleTerm });
+  const swapsSigns = reduced[1] !== 0 && makesMistake('quadratic:mistakes.swapFactorSigns', { middleTerm });
   const factorRoots = swapsSigns ? negateRoots(trueRoots) : trueRoots;
   // A bare variable reads better as the first factor: x(x + 3).
   const orderedRoots = factorRoots[1]?.equals(0) ? [...factorRoots].reverse() : factorRoots;
-  const factors = orderedRoots.map((root) => formatRootFactor(root, variable));
-  const [first, second] = factors;
+  const [first, second] = orderedRoots.map((root) => formatRootFactor(root, variable));
   const product = second ? formatMath`${first}${second}` : formatMath`${first}^2`;
 
-  const exampleRoot = trueRoots.find((root) => !root.equals(0)) ?? trueRoots[0];
+  const [sentenceName, sentenceValues] = getFactoringSentence(reduced, factorRoots, variable);
+  const steps = [
+    divisor !== 1 &&
+      createEquivalentStep('quadratic:steps.divide', `${formatPolynomial(reduced, variable)} = 0`, { divisor }),
+    createEquivalentStep(`quadratic:steps.${sentenceName}`, `${product} = 0`, sentenceValues),
+  ];
+  return { steps: steps.filter(Boolean), roots: orderedRoots };
+}
+
+/** Solves by factoring. The discriminant must be a perfect square. */
+export function solveByFactoring(coefficients, makesMistake, { variable = 'x' } = {}) {
+  const { steps: factoringSteps, roots: factorRoots } = factorQuadratic(coefficients, makesMistake, { variable });
+  const factors = factorRoots.map((root) => formatRootFactor(root, variable));
+  const exampleRoot = factorRoots.find((root) => !root.equals(0)) ?? factorRoots[0];
   const copiesSigns =
-    hasLinearTerm &&
+    coefficients[1] !== 0 &&
     makesMistake('quadratic:mistakes.copyFactorSigns', {
       equation: formatMath`${formatRootFactor(exampleRoot, variable)} = 0`,
       solution: formatMath`${variable} = ${exampleRoot}`,
     });
   const roots = sortAscending(copiesSigns ? negateRoots(factorRoots) : factorRoots);
 
-  const [sentenceName, sentenceValues] = getFactoringSentence(reduced, factorRoots, variable);
   const context = factors.length === 1 ? 'single' : undefined;
   const steps = [
-    divisor !== 1 &&
-      createEquivalentStep('quadratic:steps.divide', `${formatPolynomial(reduced, variable)} = 0`, { divisor }),
-    createEquivalentStep(`quadratic:steps.${sentenceName}`, `${product} = 0`, sentenceValues),
+    ...factoringSteps,
     createEquivalentStep('quadratic:steps.zeroProduct', factors.map((factor) => `${factor} = 0`).join(' or '), {
       context,
     }),
     createEquivalentStep('quadratic:steps.solveFactors', formatAlternatives(roots, variable), { variable, context }),
   ];
-  return { steps: steps.filter(Boolean), roots };
+  return { steps, roots };
 }
 
 /**
@@ -131,8 +139,8 @@ function simplifyFormula({ offset, discriminant, denominator }, { variable, isCo
   return { steps, roots };
 }
 
-/** Solves with the quadratic formula. Without isComplex, a negative discriminant gives no roots. */
-export function solveByFormula([a, b, c], makesMistake, { variable = 'x', isComplex = false } = {}) {
+/** Returns the steps up to (offset ± sqrt(discriminant)) / denominator, and those three integers as formula. */
+export function substituteIntoFormula([a, b, c], makesMistake, variable = 'x') {
   const keepsSign = b !== 0 && makesMistake('quadratic:mistakes.keepSignOfB', { b, opposite: -b });
   const omitsTwo = makesMistake('quadratic:mistakes.omitTwo', { denominator: 2 * a });
   const productMath = formatMath`4(${a})(${c})`;
@@ -147,7 +155,6 @@ export function solveByFormula([a, b, c], makesMistake, { variable = 'x', isComp
       formatMath`${variable} = (${offset} ± sqrt(${radicand}))/${denominator}`,
       { a, b, c, variable },
     );
-  const simplified = simplifyFormula(formula, { variable, isComplex });
   const steps = [
     createLine(
       'substitute',
@@ -156,9 +163,15 @@ export function solveByFormula([a, b, c], makesMistake, { variable = 'x', isComp
       omitsTwo ? formatValue(a) : formatMath`2(${a})`,
     ),
     createLine('evaluateDiscriminant', formula.offset, formula.discriminant, formula.denominator),
-    ...simplified.steps,
   ];
-  return { steps, roots: simplified.roots };
+  return { steps, formula };
+}
+
+/** Solves with the quadratic formula. Without isComplex, a negative discriminant gives no roots. */
+export function solveByFormula(coefficients, makesMistake, { variable = 'x', isComplex = false } = {}) {
+  const { steps, formula } = substituteIntoFormula(coefficients, makesMistake, variable);
+  const simplified = simplifyFormula(formula, { variable, isComplex });
+  return { steps: [...steps, ...simplified.steps], roots: simplified.roots };
 }
 
 /** Solves by factoring where the roots are rational, and with the formula otherwise. */
