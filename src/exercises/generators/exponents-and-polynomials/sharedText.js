@@ -1,0 +1,2 @@
+/** Returns the key of a text that the subtopics of this topic share. */
+export const getSharedKey = (name) => `exponents-and-polynomials:shared.${name}`;
