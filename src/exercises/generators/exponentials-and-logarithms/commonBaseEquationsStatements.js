@@ -1,6 +1,6 @@
-import { createFraction, formatMath } from '../../toolkit';
+import { createEquivalenceStatement, createFraction, formatMath } from '../../toolkit';
 import { drawPower, formatPower, getPower } from './powers';
-import { createEqualityStatement, createEquivalenceStatement, createSolutionStatement } from './statementFactories';
+import { createEqualityStatement, createSolutionStatement } from './statementFactories';
 
 export default {
   countFactors(random, isTrue) {

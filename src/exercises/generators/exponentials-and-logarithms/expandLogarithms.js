@@ -41,7 +41,7 @@ function chooseJoin(factors, makesMistake) {
   const joinWithSigns = (foundSigns) => (terms) => addTerms(terms, foundSigns);
   const denominatorCount = signs.filter((sign) => sign < 0).length;
   if (denominatorCount === 0) {
-    if (makesMistake('multiplyLogarithms')) return formatProduct;
+    if (makesMistake('multiplyLogarithms')) return (terms) => terms.join(' * ');
     return joinWithSigns(makesMistake('subtractForProduct') ? [1, -1] : signs);
   }
   if (factors.length === 2 && makesMistake('divideLogarithms'))
@@ -99,6 +99,16 @@ function createProblem(base, factors) {
       splitsSum && factor === sumFactor ? splitSum(base, factor, exponents[index]) : evaluatedTerms[index],
     );
     const answer = join(finalTerms);
+    const createEvaluationSteps = () => {
+      const power = formatPower(base, powerFactor.logarithm);
+      const rewrittenTerms = terms.map((term, index) =>
+        factors[index] === powerFactor ? formatLog(base, power) : term,
+      );
+      return [
+        createEqualStep('rewriteAsPower', join(rewrittenTerms), { operand: powerFactor.operand, base }),
+        createEqualStep('evaluate', answer),
+      ];
+    };
     const hasLongParts = parts.length === 2 && factors.length > 2;
     const splitRule = parts.length === 2 && !hasLongParts ? 'quotientRule' : 'productRule';
     const steps = [
@@ -108,11 +118,7 @@ function createProblem(base, factors) {
       }),
       createEqualStep('convertRoot', formatLogs(powers)),
       createEqualStep('powerRule', powerFactor ? join(terms) : answer),
-      powerFactor &&
-        createEqualStep('evaluate', answer, {
-          operand: powerFactor.operand,
-          power: formatPower(base, powerFactor.logarithm),
-        }),
+      powerFactor && createEvaluationSteps(),
     ];
     return { steps, answer };
   }

@@ -1,6 +1,6 @@
-import { createFraction, formatMath } from '../../toolkit';
+import { createEquivalenceStatement, createFraction, formatMath } from '../../toolkit';
 import { formatLog } from './powers';
-import { createEquivalenceStatement, createSolutionStatement } from './statementFactories';
+import { createSolutionStatement } from './statementFactories';
 
 const drawBaseAndValue = (random) => [random.drawMember([2, 3, 5, 7]), random.drawMember([11, 13, 17, 19, 23])];
 

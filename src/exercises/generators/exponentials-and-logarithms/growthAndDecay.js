@@ -34,15 +34,15 @@ const DECLINE_SITUATIONS = [
 /** Returns the factor that changes an amount by percent, as a Fraction. */
 const getFactor = (percent) => createFraction(100 + percent, 100);
 
-/** Completes steps, which end with A = initial * factor^count, by evaluating it. display turns a Fraction into its notation. */
-function evaluateModel({ steps, initial, factor, count, display = (value) => value }, makesMistake) {
-  const values = { power: formatPower(display(factor), count) };
+/** Completes steps by evaluating initial * factor^count. toNotation converts a Fraction for display. */
+function evaluateModel({ steps, initial, factor, count, toNotation = (value) => value }, makesMistake) {
+  const values = { power: formatPower(toNotation(factor), count) };
   const power = factor.gt(1) && makesMistake('multiplyByExponent', values) ? factor.mul(count) : factor.pow(count);
   const amount = power.mul(initial);
   if (!isInteger(amount.mul(100))) return null;
   const answer = formatValue(Number(amount));
   const lastSteps = [
-    createEquivalentStep('evaluatePower', `A = ${initial}(${formatValue(display(power))})`),
+    createEquivalentStep('evaluatePower', `A = ${initial}(${formatValue(toNotation(power))})`),
     createEquivalentStep('multiply', `A = ${answer}`),
   ];
   return { steps: [steps, lastSteps], answer };
@@ -97,7 +97,7 @@ function solvePercentModel({ stepName, stepValues, initial, percent, count, fact
     createPremiseStep(stepName, formatModel(initial, factorMath, count), stepValues),
     createEquivalentStep('simplifyFactor', formatModel(initial, Number(factor), count)),
   ];
-  return evaluateModel({ steps, initial, factor, count, display: Number }, makesMistake);
+  return evaluateModel({ steps, initial, factor, count, toNotation: Number }, makesMistake);
 }
 
 function createInterestProblem({ name, periodsPerYear }, initial, periodRate) {
@@ -110,7 +110,7 @@ function createInterestProblem({ name, periodsPerYear }, initial, periodRate) {
     const count = countPeriods(periodCount, makesMistake);
     const factorMath = formatMath`1 + ${rate / 100}/${usesYearlyRate ? 1 : periodsPerYear}`;
     const percent = usesYearlyRate ? rate : periodRate;
-    const stepValues = { periodsPerYear };
+    const stepValues = { periodsPerYear, elapsedPeriods: count };
     return solvePercentModel(
       { stepName: 'writeInterestModel', stepValues, initial, percent, count, factorMath },
       makesMistake,

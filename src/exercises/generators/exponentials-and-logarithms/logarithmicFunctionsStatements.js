@@ -1,5 +1,6 @@
 import { createFraction, formatPoint } from '../../toolkit';
 import { formatLog } from './powers';
+import { createFunctionStatement } from './statementFactories';
 
 function createDomainStatement(formula, condition, values) {
   return {
@@ -7,10 +8,6 @@ function createDomainStatement(formula, condition, values) {
     values: { condition, ...values },
     claim: `0 * (${formula}) = 0 <=> ${condition}`,
   };
-}
-
-function createValueStatement(formula, claim, values) {
-  return { math: `f(x) = ${formula}`, values, claim: [`f(x) = ${formula}`, claim] };
 }
 
 export default {
@@ -39,7 +36,7 @@ export default {
   intercept(random, isTrue) {
     const [base, h] = random.drawDistinct(2, 2, 9);
     const x = isTrue ? h + 1 : h;
-    return createValueStatement(formatLog(base, `x - ${h}`), `f(${x}) = 0`, {
+    return createFunctionStatement(formatLog(base, `x - ${h}`), `f(${x}) = 0`, {
       point: formatPoint(x, 0),
       expected: h + 1,
     });
@@ -48,11 +45,11 @@ export default {
     const base = random.drawInteger(3, 9);
     const square = base ** 2;
     const [x, y] = isTrue ? [square, 2] : [2, square];
-    return createValueStatement(formatLog(base, 'x'), `f(${x}) = ${y}`, { point: formatPoint(x, y), base, square });
+    return createFunctionStatement(formatLog(base, 'x'), `f(${x}) = ${y}`, { point: formatPoint(x, y), base, square });
   },
   decreasing(random, isTrue) {
     const denominator = random.drawInteger(2, 4);
     const base = createFraction(isTrue ? denominator - 1 : denominator + 1, denominator);
-    return createValueStatement(formatLog(base, 'x'), 'f(2) < f(1)', { base });
+    return createFunctionStatement(formatLog(base, 'x'), 'f(2) < f(1)', { base });
   },
 };

@@ -5,9 +5,10 @@ export function createSolutionStatement(equation, candidate, values) {
   return { values: { equation, candidate, ...values }, claim: formatMath`${equation} <=> x = ${candidate}` };
 }
 
-/** Returns the statement that equation and result have the same solutions. */
-export function createEquivalenceStatement(equation, result, values) {
-  return { values: { equation, result, ...values }, claim: `${equation} <=> ${result}` };
+/** Returns a statement that shows f(x) = formula and is true if claim holds for that function. */
+export function createFunctionStatement(formula, claim, values) {
+  const definition = `f(x) = ${formula}`;
+  return { math: definition, values, claim: [definition, claim] };
 }
 
 /** Returns the statement expression = expected if isTrue, else expression = mistaken. Its reason may show identity. */
