@@ -51,7 +51,8 @@ testConvention('slashes a fraction in a script', [
 ]);
 
 testConvention('leaves the argument of a logarithm bare only where its end is clear', [
-  ['log_2(x) + 1', 'log_{2}x+1'],
+  ['2ln(x) - ln(y)', '2lnx−lny'],
+  ['3log_2(x) + 1', '3log_{2}(x)+1'],
   ['log(x + 1)', 'log(x+1)'],
   ['log(x^2)', 'log(x^{2})'],
   ['ln(2)x', 'ln(2)x'],

@@ -1,4 +1,4 @@
-import { mapChildren, parseMath, unwrapGroups } from '../../algebra/notation';
+import { mapChildren, parseMath, someNode, unwrapGroups } from '../../algebra/notation';
 
 /** Symbols that a sentence may quote on their own, as in "`<` becomes `>`". */
 export const STANDALONE_SYMBOLS = '+ - ± * ÷ ∘ = ≠ < <= > >= ≈ U ∩ ( ) [ ] { } | ! log ln'.split(' ');
@@ -55,6 +55,24 @@ function adaptProduct({ factors }, { followsSign }) {
   return { type: 'product', factors: factors.map(adaptFactor) };
 }
 
+function encloseTrailingLog(node) {
+  if (node.type !== 'product') return encloseLogArgument(node);
+  const lastFactor = node.factors[node.factors.length - 1];
+  return {
+    ...node,
+    factors: [...node.factors.slice(0, -1), { ...lastFactor, node: encloseLogArgument(lastFactor.node) }],
+  };
+}
+
+/** A learner can read log x - 5 as log(x - 5), so an argument stays bare only before another logarithm. */
+function adaptSum({ terms }) {
+  const adaptTerm = ({ sign, node }, index) => {
+    const isEndClear = index === terms.length - 1 || someNode(terms[index + 1].node, ({ type }) => type === 'log');
+    return { sign, node: encloseSigned(isEndClear ? node : encloseTrailingLog(node)) };
+  };
+  return { type: 'sum', terms: terms.map(adaptTerm) };
+}
+
 function adaptFraction(node, { isInScript }) {
   if (node.operator === '/' && !isInScript) return mapChildren(node, unwrapGroups);
   const adaptOperand = (operand) =>
@@ -71,7 +89,7 @@ function adaptLog(node, { isInScript }) {
 /** Each adapter receives a node whose children are already adapted. */
 const ADAPTERS = {
   symbol: (node) => mapChildren(node, unwrapGroups),
-  sum: (node) => mapChildren(node, encloseSigned),
+  sum: adaptSum,
   product: adaptProduct,
   fraction: adaptFraction,
   power: (node) => ({ ...node, base: encloseFunction(node.base), exponent: unwrapGroups(node.exponent) }),
