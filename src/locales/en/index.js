@@ -22,6 +22,7 @@ export default {
   signChart: require('./steps/signChart.json'),
   division: require('./steps/division.json'),
   systems: require('./steps/systems.json'),
+  slopeIntercept: require('./steps/slopeIntercept.json'),
 
   'algebraic-expressions': require('./topics/algebraic-expressions.json'),
   'linear-equations': require('./topics/linear-equations.json'),

@@ -1,1 +1,5 @@
-export default {};
+import lineEquations from './lineEquations';
+
+export default {
+  'line-equations': lineEquations,
+};

@@ -1,0 +1,2 @@
+/** A makesMistake for a part of a solution that is always done correctly. */
+export const makeNoMistake = () => false;
