@@ -16,6 +16,8 @@ import { findSolutions } from './solving/findSolutions';
 import { createSampleSpace } from './solving/sampleSpace';
 import { normalizeStatement } from './verification/normalizeStatement';
 
+const SLOPE_STEP = 1e-6;
+const MAX_CORRECTION = 1e-9;
 const SCOPE_KEYS = ['definitions', 'bindings', 'isComplex'];
 
 /** scope is an array of definitions, an object of bindings, or { definitions, bindings, isComplex }. */
@@ -84,6 +86,13 @@ export function solveEquation(statement, { variable = 'x', ...options } = {}) {
 /** Returns a statement that is true exactly where expression is defined. Pass its definitions in the reference. */
 export const getDomainStatement = (expression) => `0 * (${expression}) = 0`;
 
+/** Applies one Newton step, since a root found from expanded coefficients loses digits to cancellation. */
+function refineInput(calculate, input, output) {
+  const slope = (calculate(input + SLOPE_STEP) - calculate(input - SLOPE_STEP)) / (2 * SLOPE_STEP);
+  const correction = (calculate(input) - output) / slope;
+  return Math.abs(correction) < MAX_CORRECTION ? input - correction : input;
+}
+
 /** Returns the inverse of a function of x as (number) => number, NaN outside its range. domain is a statement or interval. */
 export function createInverse(mathString, { domain, scope } = {}) {
   const resolver = createScope(scope);
@@ -91,6 +100,7 @@ export function createInverse(mathString, { domain, scope } = {}) {
   const restrictions = domain
     ? [normalizeStatement(resolver.resolveFunctions(parseText(domain)), { unknowns: ['x'], isInterval: true })]
     : [];
+  const calculate = createFunction(mathString, 'x', scope);
   const inputs = new Map();
   return (output) => {
     if (!inputs.has(output)) {
@@ -101,7 +111,7 @@ export function createInverse(mathString, { domain, scope } = {}) {
       const points = findSolutions(statement, [], createSampleSpace([statement], {}));
       if (points.length > 1)
         throw new Error(`"${mathString}" takes the value ${output} more than once; restrict its domain`);
-      inputs.set(output, points[0]?.x.re ?? NaN);
+      inputs.set(output, points.length === 0 ? NaN : refineInput(calculate, points[0].x.re, output));
     }
     return inputs.get(output);
   };

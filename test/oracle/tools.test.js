@@ -23,6 +23,10 @@ test('createInverse inverts a shifted cube', () => {
   expect(createInverse('(x - 2)^3 + 6')(23)).toBeCloseTo(2 + Math.cbrt(17));
 });
 
+test('createInverse keeps its accuracy far from the origin', () => {
+  expect(createInverse('(x + 9)^3 + 4')(5.4371)).toBeCloseTo(Math.cbrt(1.4371) - 9, 13);
+});
+
 test('createInverse rejects a function that is not one-to-one', () => {
   expect(() => createInverse('x^2')(4)).toThrow('more than once');
 });
