@@ -3,9 +3,8 @@ import {
   completeSquaresInEquation,
   solveByCompletingSquare,
 } from '../../src/exercises/steps/completingSquare';
-import { formatSolutionSet } from '../../src/exercises/toolkit';
+import { formatSolutionSet, makeNoMistake } from '../../src/exercises/toolkit';
 
-const makeNoMistake = () => false;
 const getLines = ({ steps }) => steps.map((step) => step.math);
 
 test('an expression keeps its leading coefficient outside the square', () => {

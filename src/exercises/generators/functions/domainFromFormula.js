@@ -17,6 +17,8 @@ import {
 } from '../../toolkit';
 import statements from './domainFromFormulaStatements';
 
+const MAX_PLAUSIBLE_ENDPOINT = 30;
+
 const createDomainPrompt = (formula) => createPrompt('findDomain', `f(x) = ${formula}`);
 const joinConditions = (conditions) => conditions.filter(Boolean).join(' and ');
 const formatExclusions = (values) => joinConditions(sortAscending(values).map((value) => formatMath`x ≠ ${value}`));
@@ -65,6 +67,7 @@ function createRadicalProblem({ slope, zero, numerator, constant = 0 }) {
     const expression = makesMistake('restrictInputOnly', { radicand }) ? [1, 0] : left;
     const condition = { left: expression, right: [0, 0], symbol, isConstantFirst };
     const solution = solveLinear(condition, makesMistake);
+    if (solution.value.abs().gt(MAX_PLAUSIBLE_ENDPOINT)) return null;
     const inequality = formatMath`x ${solution.symbol} ${solution.value}`;
     const raySymbol = makesMistake('reverseRay', { inequality }) ? reverseSymbol(solution.symbol) : solution.symbol;
     const firstStep = createEquivalentStep(
@@ -147,18 +150,15 @@ function createCombinedProblem(start, poles) {
 
   function solve(makesMistake) {
     const symbol = makesMistake('excludeZeroRadicand') ? '>' : '>=';
-    const hasRootCondition = !makesMistake('ignoreRoot', { radicand });
-    const hasDenominatorCondition = !makesMistake('ignoreDenominator', { denominator });
-    if (!hasRootCondition && !hasDenominatorCondition) return null;
-    const bound = hasRootCondition && `x ${symbol} ${start}`;
-    const nonzero = hasDenominatorCondition && `${denominator} ≠ 0`;
-    const { steps, excluded = [] } = hasDenominatorCondition ? excludePoles(poles, bound, makesMistake) : {};
+    const bound = `x ${symbol} ${start}`;
+    const { steps, excluded } = excludePoles(poles, bound, makesMistake);
     const openingSteps = [
-      createEquivalentStep('restrictBoth', joinConditions([hasRootCondition && `${radicand} ${symbol} 0`, nonzero])),
-      createEquivalentStep('solveRadicand', joinConditions([bound, nonzero])),
+      createEquivalentStep('restrictBoth', `${radicand} ${symbol} 0 and ${denominator} ≠ 0`),
+      createEquivalentStep('solveRadicand', `${bound} and ${denominator} ≠ 0`),
     ];
-    const allowed = hasRootCondition ? createRay(symbol, start) : ALL_REALS;
-    return concludeDomain([openingSteps, steps], 'combineConditions', excludeValues([allowed], excluded));
+    const allowed = makesMistake('ignoreRoot', { radicand }) ? ALL_REALS : createRay(symbol, start);
+    const gaps = makesMistake('ignoreDenominator', { denominator }) ? [] : excluded;
+    return concludeDomain([openingSteps, steps], 'combineConditions', excludeValues([allowed], gaps));
   }
 
   return { prompt: createDomainPrompt(formatMath`sqrt(${radicand})/${denominator}`), solve };

@@ -4,9 +4,9 @@ import {
   createPrompt,
   formatMath,
   formatPolynomial,
+  makeNoMistake,
   multiplyPolynomials,
 } from '../../toolkit';
-import { makeNoMistake } from './mistakes';
 import {
   createDifferenceSolution,
   createEqualityStatement,

@@ -1,5 +1,11 @@
-import { createPrompt, evaluatePolynomial, formatMath, formatPolynomial, scalePolynomial } from '../../toolkit';
-import { makeNoMistake } from './mistakes';
+import {
+  createPrompt,
+  evaluatePolynomial,
+  formatMath,
+  formatPolynomial,
+  makeNoMistake,
+  scalePolynomial,
+} from '../../toolkit';
 import {
   createDifferenceSolution,
   createEqualityStatement,

@@ -20,6 +20,8 @@ import {
   writeHorizontalShift,
 } from './transformedGraphs';
 
+const MAX_MARKED_HEIGHT = 5;
+
 const drawParent = (random) => random.drawMember(Object.values(PARENTS));
 const formatParent = (parent) => `f(x) = ${parent.format('x')}`;
 
@@ -94,6 +96,7 @@ function createDescribedProblem(transformed) {
 function createGraphProblem(transformed) {
   const { parent, a, h, k } = transformed;
   const point = getPointAtRun(transformed, 1);
+  if (Math.abs(point[1]) > MAX_MARKED_HEIGHT) return null;
   const isShiftOnly = a === 1;
   const description = createMessage('figures.pair', { keyPoint: formatPoint(h, k), point: formatPoint(...point) });
 

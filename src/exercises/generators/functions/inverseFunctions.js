@@ -1,5 +1,5 @@
 import { createConclusionStep, createEquivalentStep, createPremiseStep, createPrompt, formatMath } from '../../toolkit';
-import { limitToFirstUse } from './mistakes';
+import { limitToFirstUse } from './limitToFirstUse';
 
 // A function is the list of operations [type, operand] that it applies to its input, in order.
 

@@ -11,7 +11,7 @@ import {
   scalePolynomial,
   subtractPolynomials,
 } from '../../toolkit';
-import { limitToFirstUse } from './mistakes';
+import { limitToFirstUse } from './limitToFirstUse';
 
 // A rule is a polynomial of degree 1 or 2, and an input is a polynomial too: [4] is the number 4. Substituting gives
 // terms { coefficient, base, degree }, each standing for coefficient * (base)^degree.

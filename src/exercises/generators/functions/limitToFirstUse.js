@@ -1,5 +1,3 @@
-export const makeNoMistake = () => false;
-
 /** Lets only the first move that asks about a mistake make it, since the explanation names that move. */
 export function limitToFirstUse(makesMistake) {
   const askedNames = new Set();
