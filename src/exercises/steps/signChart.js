@@ -126,6 +126,10 @@ function createChart({ factors, boundaries, signs, selected, isIncluded }) {
   };
 }
 
+function formatSubstitution({ polynomial, math }, x) {
+  return `${math.replace(/x/g, `(${x})`)} = ${evaluatePolynomial(polynomial, x)}`;
+}
+
 /** Finds the sign to the right of every boundary from the value of each factor at one integer. */
 function testLastInterval(factors, boundaries, makesMistake) {
   const zeros = [...boundaries, ...getBoundaries(factors)].map(({ value }) => Number(value));
@@ -137,7 +141,7 @@ function testLastInterval(factors, boundaries, makesMistake) {
   const sign = assumesPositive ? 1 : trueSign;
   const evaluateBase = ({ polynomial }) => formatValue(evaluatePolynomial(polynomial, testValue));
   const result = isSingleFactor(factors)
-    ? evaluateBase(factors[0])
+    ? formatSubstitution(factors[0], testValue)
     : formatQuotient(factors, (factor) => `(${evaluateBase(factor)})`);
   const math = `x = ${testValue} => ${result} ${sign > 0 ? '>' : '<'} 0`;
   return { sign, step: createFactStep('signChart:steps.testLastInterval', math) };

@@ -2,7 +2,6 @@ import {
   createEquivalentStep,
   createFraction,
   createPrompt,
-  formatMath,
   formatPolynomial,
   formatSolutionSet,
   scalePolynomial,

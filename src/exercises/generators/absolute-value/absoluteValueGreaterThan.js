@@ -1,5 +1,5 @@
-import { createFraction, formatMath } from '../../toolkit';
-import { createInequalityProblems, createIntervalStatement, createRewriteStatement } from './inequalityProblem';
+import { createEquivalenceStatement, createIntervalStatement, createFraction, formatMath } from '../../toolkit';
+import { createInequalityProblems } from './inequalityProblem';
 
 export default {
   variables: ['x'],
@@ -20,12 +20,12 @@ export default {
       const [constant, bound] = random.drawDistinct(2, 2, 12);
       const inner = `x - ${constant}`;
       const rewritten = `${inner} ${isTrue ? '<' : '>'} ${-bound} or ${inner} > ${bound}`;
-      return createRewriteStatement(`|${inner}| > ${bound}`, rewritten, { inner, bound });
+      return createEquivalenceStatement(`|${inner}| > ${bound}`, rewritten, { inner, bound });
     },
     connective(random, isTrue) {
       const bound = random.drawInteger(2, 20);
       const rewritten = `x <= ${-bound} ${isTrue ? 'or' : 'and'} x >= ${bound}`;
-      return createRewriteStatement(`|x| >= ${bound}`, rewritten);
+      return createEquivalenceStatement(`|x| >= ${bound}`, rewritten);
     },
     negativeBound(random, isTrue) {
       const [constant, magnitude] = random.drawDistinct(2, 2, 12);
@@ -48,7 +48,7 @@ export default {
       const [offset, bound] = random.drawDistinct(2, 2, 9);
       const total = offset + bound;
       const rewritten = `x < ${isTrue ? -bound : -total - offset} or x > ${bound}`;
-      return createRewriteStatement(`|x| + ${offset} > ${total}`, rewritten, { offset, bound });
+      return createEquivalenceStatement(`|x| + ${offset} > ${total}`, rewritten, { offset, bound });
     },
     complement(random, isTrue) {
       const [center, bound] = random.drawDistinct(2, 2, 9);

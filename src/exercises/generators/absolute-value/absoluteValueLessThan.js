@@ -1,5 +1,5 @@
-import { formatMath } from '../../toolkit';
-import { createInequalityProblems, createIntervalStatement, createRewriteStatement } from './inequalityProblem';
+import { createEquivalenceStatement, createIntervalStatement, formatMath } from '../../toolkit';
+import { createInequalityProblems } from './inequalityProblem';
 
 export default {
   variables: ['x'],
@@ -16,7 +16,7 @@ export default {
       const [constant, bound] = random.drawDistinct(2, 2, 12);
       const inner = `x + ${constant}`;
       const rewritten = `${isTrue ? -bound : 0} <= ${inner} <= ${bound}`;
-      return createRewriteStatement(`|${inner}| <= ${bound}`, rewritten, { inner, bound });
+      return createEquivalenceStatement(`|${inner}| <= ${bound}`, rewritten, { inner, bound });
     },
     negativeBound(random, isTrue) {
       const [root, magnitude] = random.drawDistinct(2, 2, 12);
@@ -43,14 +43,17 @@ export default {
     negativeMultiplier(random, isTrue) {
       const [multiplier, bound] = random.drawDistinct(2, 2, 9);
       const inequality = `-${multiplier}|x| > ${-multiplier * bound}`;
-      return createRewriteStatement(inequality, `|x| ${isTrue ? '<' : '>'} ${bound}`, { divisor: -multiplier, bound });
+      return createEquivalenceStatement(inequality, `|x| ${isTrue ? '<' : '>'} ${bound}`, {
+        divisor: -multiplier,
+        bound,
+      });
     },
     tolerance(random, isTrue) {
       const center = 10 * random.drawInteger(2, 9);
       const radius = random.drawInteger(2, 6);
       const [lower, upper] = [center - radius, center + radius];
       const inequality = `|x - ${center}| <= ${isTrue ? radius : 2 * radius}`;
-      return createRewriteStatement(inequality, `${lower} <= x <= ${upper}`, { center, radius });
+      return createEquivalenceStatement(inequality, `${lower} <= x <= ${upper}`, { center, radius });
     },
   },
 

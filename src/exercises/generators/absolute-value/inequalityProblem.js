@@ -191,13 +191,3 @@ export function createInequalityProblems(symbols, drawHardestInner) {
       createInequalityProblem({ ...drawParameters(random), symbol: random.drawMember(symbols) }),
   );
 }
-
-/** Returns the True/False statement that set, in interval notation, solves inequality. */
-export function createIntervalStatement(inequality, set, values) {
-  return { values: { inequality, set, ...values }, claim: `${inequality} <=> x ∈ ${set}` };
-}
-
-/** Returns the True/False statement that inequality and rewritten have the same solutions. */
-export function createRewriteStatement(inequality, rewritten, values) {
-  return { values: { inequality, rewritten, ...values }, claim: `${inequality} <=> ${rewritten}` };
-}

@@ -50,8 +50,9 @@ export function drawIntegerEndpoints(random) {
   const coefficient = random.drawInteger(2, 5);
   const [first, second] = random.drawDistinct(2, -8, 8);
   const constant = (-coefficient * (first + second)) / 2;
-  if (constant === 0 || !Number.isInteger(constant) || Math.abs(constant) > 20) return drawIntegerEndpoints(random);
-  return { inner: [coefficient, constant], bound: (coefficient * Math.abs(first - second)) / 2 };
+  const bound = (coefficient * Math.abs(first - second)) / 2;
+  const isUsable = constant !== 0 && Number.isInteger(constant) && Math.abs(constant) <= 20 && bound > 1;
+  return isUsable ? { inner: [coefficient, constant], bound } : drawIntegerEndpoints(random);
 }
 
 /** Draws a bound that is usually positive, and otherwise one of the special cases: negative or 0. */
@@ -65,9 +66,11 @@ function removeOffset(relation, makesMistake) {
   if (offset === 0) return null;
   const values = { constant: Math.abs(offset), context: offset > 0 ? 'subtract' : 'add' };
   const term = formatMath`${Math.abs(multiplier)}${formatAbsolute(inner)}`;
-  const combinesTerms =
-    multiplier < 0 && offset > -multiplier && makesMistake(`${SHARED_MISTAKES}.combineUnlikeTerms`, { offset, term });
-  if (combinesTerms) return { next: { ...relation, multiplier: multiplier + offset, offset: 0 }, values };
+  const combined = multiplier + offset;
+  // Otherwise the slip leads to fractions that no learner would accept.
+  const isTempting = multiplier < 0 && combined > 0 && total.divisible(combined);
+  const combinesTerms = isTempting && makesMistake(`${SHARED_MISTAKES}.combineUnlikeTerms`, { offset, term });
+  if (combinesTerms) return { next: { ...relation, multiplier: combined, offset: 0 }, values };
   const change = makesMistake(`${SHARED_MISTAKES}.keepOffsetSign`, values) ? offset : -offset;
   return { next: { ...relation, offset: 0, total: total.add(change) }, values };
 }

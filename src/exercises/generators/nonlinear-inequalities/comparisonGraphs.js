@@ -49,7 +49,11 @@ function describeGraph(comparison) {
   const context = Number(scale) > 0 ? 'positive' : 'negative';
   if (hasSlantedLine(comparison)) return createMessage('figures.parabolaAndLine', { points, context });
   if (roots.length === 2) {
-    return createMessage('figures.parabola', { points, vertex: formatPoint(...getVertex(comparison)), context });
+    return createMessage('figures.parabola', {
+      points,
+      vertex: formatPoint(...getVertex(comparison).map(Math.round)),
+      context,
+    });
   }
   if (new Set(roots).size === 3) return createMessage('figures.cubic', { points, context });
   const crossing = roots[0] === roots[1] ? roots[2] : roots[0];

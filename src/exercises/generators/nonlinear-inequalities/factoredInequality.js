@@ -64,8 +64,3 @@ export function factorQuadratic(roots, makesMistake) {
   const swapsSigns = makesMistake('quadratic:mistakes.swapFactorSigns', { middleTerm: formatMath`${b}x` });
   return { factors: createRootFactors(swapsSigns ? roots.map((root) => createFraction(root).neg()) : roots), sentence };
 }
-
-/** Returns the True/False statement that set, in interval notation, solves inequality. */
-export function createIntervalStatement(inequality, set, values) {
-  return { values: { inequality, set, ...values }, claim: `${inequality} <=> x ∈ ${set}` };
-}

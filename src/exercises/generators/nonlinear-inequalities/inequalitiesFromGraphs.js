@@ -66,10 +66,7 @@ function selectSides(comparison, boundaries, symbol, makesMistake) {
   const crossings = crosses ? boundaries.map(() => ({ changesSign: true })) : boundaries;
   const signs = getIntervalSigns(crossings, Math.sign(Number(comparison.scale)));
   const swapsSides = makesMistake('swapSides', { line, context: isLessThan(symbol) ? 'below' : 'above' });
-  const selected = signs.map((sign) => (sign < 0 === isLessThan(symbol)) !== swapsSides);
-  const hasTwoParts = selected.filter(Boolean).length > 1;
-  if (!hasTwoParts || !makesMistake('omitInterval', { line })) return selected;
-  return selected.map((isSelected, index) => isSelected && index !== selected.indexOf(true));
+  return signs.map((sign) => (sign < 0 === isLessThan(symbol)) !== swapsSides);
 }
 
 /** Returns graph with the parts of f over intervals in color and the rest in grey. */
@@ -100,7 +97,8 @@ function createProblem(comparison, symbol) {
     const boundaries = getBoundaries(sortAscending(roots).map((root) => createRootFactor(root)));
     const misreading = misreadGraph(comparison, symbol, makesMistake);
     const selected = selectSides(comparison, boundaries, symbol, makesMistake);
-    const intervals = misreading ?? selectIntervals(boundaries, selected, () => !isStrict(symbol));
+    const parts = misreading ?? selectIntervals(boundaries, selected, () => !isStrict(symbol));
+    const intervals = parts.length > 1 && makesMistake('omitInterval', { line }) ? parts.slice(1) : parts;
     const togglesEndpoints = !misreading && makesMistake('toggleEndpoints', { symbol, line, context: strictness });
     const finalIntervals = togglesEndpoints ? selectIntervals(boundaries, selected, () => isStrict(symbol)) : intervals;
     const conclusion = createIntervalConclusion(finalIntervals, `${strictness}Graph`);

@@ -1,4 +1,4 @@
-import { formatMath } from '../../toolkit';
+import { createIntervalStatement, formatMath } from '../../toolkit';
 import {
   createComparisonGraph,
   drawCrossingCubic,
@@ -20,7 +20,8 @@ function createGraphStatement(comparison, claim, values) {
 const getSymbol = ({ scale }, isLastSide) => (Number(scale) > 0 === isLastSide ? '>' : '<');
 
 function createSetStatement(comparison, inequality, set, values) {
-  return createGraphStatement(comparison, `${inequality} <=> x ∈ ${set}`, { inequality, set, ...values });
+  const statement = createIntervalStatement(inequality, set, values);
+  return createGraphStatement(comparison, statement.claim, statement.values);
 }
 
 export default {
@@ -76,8 +77,9 @@ export default {
   },
   beyondVertex(random, isTrue) {
     const parabola = drawParabola(random);
-    const height = Math.round(getVertex(parabola)[1]);
+    const [x, height] = getVertex(parabola).map(Math.round);
     const inequality = `f(x) ${getSymbol(parabola, false)}${isTrue ? '' : '='} ${height}`;
-    return createSetStatement(parabola, inequality, '{}', { height });
+    const statement = createSetStatement(parabola, inequality, '{}', { height });
+    return { ...statement, figure: { ...statement.figure, points: [{ x, y: height }] } };
   },
 };

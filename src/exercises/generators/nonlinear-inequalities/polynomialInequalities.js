@@ -1,13 +1,13 @@
 import { createFactor, formatFactors, solveBySignChart } from '../../steps/signChart';
 import {
   createEquivalenceStatement,
+  createIntervalStatement,
   createEquivalentStep,
   formatMath,
   formatPolynomial,
   sortAscending,
 } from '../../toolkit';
 import {
-  createIntervalStatement,
   createRootFactor,
   createSolvePrompt,
   drawSymbol,
@@ -39,22 +39,26 @@ function solveWithQuadraticFactor(outerFactors, roots, symbol, makesMistake) {
 function createCommonFactorProblem(roots, symbol) {
   const quadratic = expandRationalRoots(roots);
   const [, b, c] = quadratic;
+  const rightSide = formatMath`${-c}x`;
 
   function solve(makesMistake) {
     const dividesByX = makesMistake('divideByX');
     const outerFactors = dividesByX ? [] : [createRootFactor(0)];
-    const firstLine = dividesByX
-      ? formatMath`x^2 + ${b}x ${symbol} ${-c}`
-      : `${formatPolynomial([...quadratic, 0])} ${symbol} 0`;
-    const secondLine = formatFactored({ factors: [...outerFactors, createFactor(quadratic)], symbol });
-    const steps = [
-      createEquivalentStep(`${SHARED_STEPS}.moveTerms`, firstLine),
-      createEquivalentStep('factorOutX', secondLine),
-    ];
+    const factoredLine = formatFactored({ factors: [...outerFactors, createFactor(quadratic)], symbol });
+    const moveTerms = `${SHARED_STEPS}.moveTerms`;
+    const steps = dividesByX
+      ? [
+          createEquivalentStep('divideByX', formatMath`x^2 + ${b}x ${symbol} ${-c}`),
+          createEquivalentStep(moveTerms, factoredLine, { rightSide: -c }),
+        ]
+      : [
+          createEquivalentStep(moveTerms, `${formatPolynomial([...quadratic, 0])} ${symbol} 0`, { rightSide }),
+          createEquivalentStep('factorOutX', factoredLine),
+        ];
     return prependSteps(steps, solveWithQuadraticFactor(outerFactors, roots, symbol, makesMistake));
   }
 
-  return { prompt: createSolvePrompt(formatMath`x^3 + ${b}x^2 ${symbol} ${-c}x`), solve };
+  return { prompt: createSolvePrompt(formatMath`x^3 + ${b}x^2 ${symbol} ${rightSide}`), solve };
 }
 
 /** The left side is (x - root)(x^2 + constant), multiplied out. constant is a square or the opposite of one. */

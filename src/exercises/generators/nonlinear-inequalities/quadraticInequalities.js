@@ -1,6 +1,7 @@
 import { createIntervalConclusion, solveBySignChart } from '../../steps/signChart';
 import {
   createEquivalenceStatement,
+  createIntervalStatement,
   createEquivalentStep,
   createFraction,
   createRay,
@@ -11,7 +12,6 @@ import {
   sortAscending,
 } from '../../toolkit';
 import {
-  createIntervalStatement,
   createRootFactor,
   createSolvePrompt,
   drawSymbol,
@@ -74,7 +74,7 @@ function createRearrangedProblem(roots, symbol) {
     const keepsSign = b !== 0 && makesMistake(`${SHARED_MISTAKES}.keepTermSign`, { term, opposite: formatMath`${b}x` });
     const movedRoots = keepsSign ? roots.map((root) => -root) : roots;
     const line = formatStandard(expandRationalRoots(movedRoots), symbol);
-    const step = createEquivalentStep(`${SHARED_STEPS}.moveTerms`, line);
+    const step = createEquivalentStep(`${SHARED_STEPS}.moveTerms`, line, { rightSide });
     return prependSteps(step, solveByFactoring(movedRoots, symbol, makesMistake));
   }
 
@@ -99,7 +99,7 @@ function createIrrationalProblem(center, radicand, symbol) {
   function solve(makesMistake) {
     const nextSymbol = makesMistake('keepDirection') ? symbol : reverseSymbol(symbol);
     const steps = [
-      createEquivalentStep(`${SHARED_STEPS}.moveTerms`, formatStandard([-1, 2 * center, -c], symbol)),
+      createEquivalentStep(`${SHARED_STEPS}.moveTerms`, formatStandard([-1, 2 * center, -c], symbol), { rightSide: c }),
       createEquivalentStep('negateSides', formatStandard(polynomial, nextSymbol)),
     ];
     return prependSteps(steps, solveByDiscriminant(polynomial, nextSymbol, makesMistake));

@@ -2,6 +2,7 @@ import { solveLinear } from '../../steps/linear';
 import { createFactor, createIntervalConclusion, solveBySignChart } from '../../steps/signChart';
 import {
   createEquivalenceStatement,
+  createIntervalStatement,
   createEquivalentStep,
   createRay,
   formatMath,
@@ -12,7 +13,6 @@ import {
   subtractPolynomials,
 } from '../../toolkit';
 import {
-  createIntervalStatement,
   createRootFactor,
   createSolvePrompt,
   drawSymbol,
@@ -98,7 +98,7 @@ function createQuadraticNumeratorProblem(roots, pole, symbol) {
     if (factors.some(({ zeros }) => zeros[0].equals(pole))) return null;
     const multiplies = makesMistake('multiplyByDenominator', { denominator: poleFactor.math });
     const inequality = { factors: multiplies ? factors : [...factors, poleFactor], symbol };
-    return solveAfterFactoring({ name: 'factorNumerator' }, inequality, makesMistake);
+    return solveAfterFactoring({ name: multiplies ? 'clearDenominator' : 'factorNumerator' }, inequality, makesMistake);
   }
 
   return { prompt: createSolvePrompt(formatFactored({ factors: [numerator, poleFactor], symbol })), solve };
