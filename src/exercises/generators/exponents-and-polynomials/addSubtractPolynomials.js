@@ -7,6 +7,7 @@ import {
   formatMonomial,
   formatMonomials,
   formatPolynomial,
+  formatSum,
   groupLikeMonomials,
   negateMonomial,
 } from '../../toolkit';
@@ -15,6 +16,7 @@ import { combineLikeTerms, negateTerms } from './likeTerms';
 // An operation is { added, subtracted }: the polynomials to add, and optionally the one to subtract from their sum.
 
 const formatGrouped = (monomials) => `(${formatMonomials(monomials)})`;
+const formatLikeTerms = (group) => (group.length > 1 ? formatGrouped(group) : formatMonomials(group));
 
 function formatOperation({ added, subtracted }) {
   const sum = added.map(formatGrouped).join(' + ');
@@ -34,7 +36,7 @@ function simplifyOperation({ added, subtracted }, makesMistake) {
   const { step, answer } = combineLikeTerms(groups.flat(), makesMistake);
   const steps = [
     createEqualStep(subtracted ? 'changeSigns' : 'removeParentheses', formatMonomials(terms)),
-    createEqualStep('groupLikeTerms', groups.map(formatGrouped).join(' + ')),
+    createEqualStep('groupLikeTerms', formatSum(groups.map(formatLikeTerms))),
     step,
   ];
   return { steps, answer };

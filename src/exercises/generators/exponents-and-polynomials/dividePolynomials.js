@@ -13,23 +13,13 @@ import {
   formatProduct,
   formatSum,
   getGcd,
-  multiplyMonomials,
   multiplyPolynomials,
   negateMonomial,
 } from '../../toolkit';
 
 const MAX_COEFFICIENT = 150;
 
-/** Formats term/divisor with the coefficients divided and the subtraction of the exponents written out. */
-function formatWorkedQuotient(term, divisor) {
-  const powers = ['x', 'y']
-    .map((variable, index) => ({ variable, exponent: term[index + 1], lower: divisor[index + 1] }))
-    .filter(({ lower }) => lower > 0)
-    .map(({ variable, exponent, lower }) => `${variable}^(${exponent + lower} - ${lower})`);
-  return formatProduct([term[0], ...powers]);
-}
-
-/** The dividend is divisor times the terms of quotient. Every variable of quotient is in divisor. */
+/** The dividend is divisor times the terms of quotient, all monomials in x. */
 function createMonomialProblem(quotient, divisor) {
   const dividend = distributeMonomial(divisor, quotient);
   const divisorMath = formatMonomial(divisor);
@@ -46,17 +36,20 @@ function createMonomialProblem(quotient, divisor) {
     const keepsSigns = divisor[0] < 0 && makesMistake('keepSigns', describeQuotient(1));
     const signedTerms = quotient
       .slice(0, dividedCount)
-      .map((term, index) => (keepsSigns && index > 0 ? negateMonomial(term) : multiplyMonomials(term)));
+      .map((term, index) => (keepsSigns && index > 0 ? negateMonomial(term) : term));
     const keepsExponents = makesMistake('keepExponents', describeQuotient(0));
-    const variablePart = [1, ...divisor.slice(1)];
-    const terms = keepsExponents ? distributeMonomial(variablePart, signedTerms) : signedTerms;
-    const workedTerms = terms.map((term) =>
-      keepsExponents ? formatMonomial(term) : formatWorkedQuotient(term, divisor),
-    );
+    const addsExponents = makesMistake('addExponents', describeQuotient(0));
+    const operator = addsExponents ? '+' : '-';
+    const divisorDegree = divisor[1];
+    const excessDegree = addsExponents ? 2 * divisorDegree : 0;
+    const terms = distributeMonomial([1, keepsExponents ? divisorDegree : excessDegree], signedTerms);
+    const formatWork = ([coefficient], index) =>
+      formatProduct([coefficient, `x^(${dividend[index][1]} ${operator} ${divisorDegree})`]);
+    const workedTerms = terms.map(keepsExponents ? formatMonomial : formatWork);
 
     const lastIndex = quotient.length - 1;
-    const cancelsFully = quotient[lastIndex].length === 1 && dividedCount > 1 && !keepsExponents;
-    const dropsTerm = cancelsFully && makesMistake('dropCancelledTerm', describeQuotient(lastIndex));
+    const cancelsLastPower = dividedCount > 1 && !keepsExponents && !addsExponents;
+    const dropsTerm = cancelsLastPower && makesMistake('dropCancelledTerm', describeQuotient(lastIndex));
     const answer = formatLine((dropsTerm ? terms.slice(0, -1) : terms).map(formatMonomial));
     const steps = [
       createEqualStep('splitFraction', formatLine(fractions), { divisor: divisorMath }),

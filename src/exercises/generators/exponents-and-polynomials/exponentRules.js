@@ -51,7 +51,7 @@ function createCombinedProblem({ base, power, other, isQuotient }) {
 
 function drawPower(random) {
   const power = random.drawInteger(2, 3);
-  const coefficient = random.drawSigned(2, power === 2 ? 6 : 4);
+  const coefficient = power === 2 ? random.drawSigned(3, 6) : random.drawSigned(2, 4);
   return { base: [coefficient, random.drawInteger(3, 6), random.drawInteger(1, 4)], power };
 }
 

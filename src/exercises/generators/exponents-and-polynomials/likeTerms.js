@@ -17,7 +17,11 @@ export function combineLikeTerms(monomials, makesMistake) {
   const findGroupIndex = (predicate) =>
     groups.findIndex((group, index) => group.length > 1 && sums[index][0] !== 0 && predicate(group));
 
-  const variableIndex = findGroupIndex((group) => group.length === 2 && group[0][1] > 0);
+  // A doubled exponent that merges with another term would not be recognizable as this slip.
+  const isExponentUnused = (xExponent, yExponent) => sums.every((sum) => sum[1] !== xExponent || sum[2] !== yExponent);
+  const variableIndex = findGroupIndex(
+    ([[, xExponent, yExponent]]) => xExponent > 0 && isExponentUnused(2 * xExponent, 2 * yExponent),
+  );
   const negativeIndex = findGroupIndex((group) => group.some(([coefficient]) => coefficient < 0));
   if (variableIndex >= 0 && makesMistake(getSharedKey('addLikeExponents'), describeSum(groups[variableIndex]))) {
     const [coefficient, xExponent, yExponent] = sums[variableIndex];

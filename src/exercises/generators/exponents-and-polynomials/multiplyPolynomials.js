@@ -27,6 +27,10 @@ const PRODUCT_MISTAKES = {
     appliesTo: (pair) => hasTwoPowers(pair) && !isVariableSquared(pair),
     getProduct: ([first, second]) => [first[0] * second[0], Math.max(first[1], second[1])],
   },
+  dropVariable: {
+    appliesTo: ([first, second]) => first[0] !== 1 && first[1] > 0 && !second[1] && !second[2],
+    getProduct: ([first, second]) => [first[0] * second[0]],
+  },
   addFactors: {
     appliesTo: (pair) => pair.every(([coefficient]) => Math.abs(coefficient) > 1) && pair[0][0] !== -pair[1][0],
     getProduct: ([first, second]) => [first[0] + second[0], ...multiplyMonomials(first, second).slice(1)],
