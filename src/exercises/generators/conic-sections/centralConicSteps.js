@@ -26,14 +26,15 @@ import {
   orderByAxis,
   swapCoordinates,
 } from './coordinates';
-import { illustrateCentralConic } from './figures';
+import { illustrateCentralConic, illustrateLastStep } from './figures';
 
 // In these sequences conic is the true curve. The other parameters are what the solution has found so far, which may
 // carry a mistake.
 
 const getOtherShape = (shape) => (shape === 'ellipse' ? 'hyperbola' : 'ellipse');
 
-export function createGraphStep(conic) {
+/** Returns the step that sketches conic before its equation is written. */
+function createGraphStep(conic) {
   const options = { figure: illustrateCentralConic(conic), isAside: true };
   return createFactStep(
     getSharedStepName('showGraph'),
@@ -72,11 +73,11 @@ export function writeStandardForm(conic, { center, a, b, bSquare = b ** 2 }, mak
   ]);
   const hasNegativeCoordinate = signedCenter.some((coordinate) => coordinate < 0);
   const steps = [
+    createGraphStep(conic),
     createPremiseStep(getSharedStepName('substituteConic'), substitution, { context: shape + axis }),
     createEquivalentStep(getSharedStepName('simplifyConic'), answer, {
       context: hasNegativeCoordinate ? 'signs' : undefined,
     }),
-    createGraphStep(conic),
   ];
   return { steps, answer };
 }
@@ -138,8 +139,8 @@ function createDivisionStep({ squares, scales, total }, right) {
 }
 
 /** Returns the denominators [x, y] that reducing the fractions gives. */
-function reduceDenominators(denominators, total, makesMistake) {
-  if (makesMistake(getSharedMistakeName('swapQuotients'), { total, denominator: denominators[0] }))
+function reduceDenominators(denominators, makesMistake) {
+  if (makesMistake(getSharedMistakeName('swapQuotients'), { denominator: denominators[0] }))
     return swapCoordinates(denominators);
   const areSquares = denominators.every((denominator) => isPerfectSquare(Number(denominator)));
   return areSquares && makesMistake(getSharedMistakeName('rootDenominators'))
@@ -156,7 +157,7 @@ export function divideIntoStandardForm({ shape, center, scales, total }, makesMi
   const squares = formatShiftedSquares(center);
   const right = makesMistake(getSharedMistakeName('divideLeftOnly'), { total }) ? total : 1;
   const quotients = scales.map((scale) => createFraction(total, scale).abs());
-  const denominators = reduceDenominators(quotients, total, makesMistake);
+  const denominators = reduceDenominators(quotients, makesMistake);
   const positiveAxis = scales[0] * total > 0 ? 'x' : 'y';
   const flipsSigns =
     shape === 'hyperbola' && makesMistake(getSharedMistakeName('flipTermSigns'), { total, axis: positiveAxis });
@@ -183,7 +184,11 @@ export function createGeneralFormProblem(conic) {
       { shape: conic.shape, center, scales, total: Number(rightConstant) },
       makesMistake,
     );
-    return division && { steps: [steps, division.steps, createGraphStep(conic)], answer: division.answer };
+    if (!division) return null;
+    return {
+      steps: [steps, illustrateLastStep(division.steps, illustrateCentralConic(conic))],
+      answer: division.answer,
+    };
   }
 
   return { prompt: createPrompt('rewrite', formatGeneralEquation(equation)), solve };

@@ -6,7 +6,6 @@ import {
   createMessage,
   createPremiseStep,
   createPrompt,
-  formatRadical,
   markGridPoints,
 } from '../../toolkit';
 import statements from './circlesStatements';
@@ -27,19 +26,24 @@ import {
   swapCoordinates,
   translatePoint,
 } from './coordinates';
-import { createCircleCurve, createIllustration, createSegment, getBoundingCorners, markPoint } from './figures';
+import {
+  createCircleCurve,
+  createIllustration,
+  createSegment,
+  getBoundingCorners,
+  illustrateLastStep,
+  markPoint,
+} from './figures';
 
-/** Returns the closing step, which illustrates the circle with its center and one radius. */
-function createGraphStep(center, radiusSquare) {
+/** Illustrates a circle with its center and one radius. */
+function illustrateCircle(center, radiusSquare) {
   const radius = Math.sqrt(radiusSquare);
   const radiusSegment = createSegment([center, translatePoint(center, [radius, 0])], { style: 'secondary' });
-  const figure = createIllustration({
+  return createIllustration({
     curves: [createCircleCurve(center, radius), radiusSegment],
     points: [markPoint(center, 'C')],
     extentPoints: getBoundingCorners(center, [radius, radius]),
   });
-  const math = `(h, k) = ${formatPair(center)}, r = ${formatRadical(1, radiusSquare)}`;
-  return createFactStep('showGraph', math, {}, { figure, isAside: true });
 }
 
 /** Returns the right side of the equation, which is radius squared. */
@@ -62,7 +66,7 @@ function writeEquation({ center, radius, radiusSquare }, makesMistake) {
   const left = formatShiftedSquares(signed).join(operator);
   const answer = `${left} = ${radiusSquare ?? squareRadius(radius, makesMistake)}`;
   const steps = [
-    createPremiseStep('substitute', `${formatSubstitutedSquares(ordered).join(operator)} = ${unevaluated}`),
+    createPremiseStep('substitute', `${formatSubstitutedSquares(signed).join(operator)} = ${unevaluated}`),
     createEquivalentStep(isShifted ? 'simplifySigns' : 'dropZeros', `${left} = ${unevaluated}`),
     createEquivalentStep('squareRadius', answer),
   ];
@@ -129,13 +133,13 @@ function measureRadius(center, point, makesMistake) {
 function drawDiameterEndpoints(random) {
   const [center, offset] = [drawPoint(random, 5), drawPoint(random, 5)];
   const endpoints = [translatePoint(center, negatePoint(offset)), translatePoint(center, offset)];
-  const graphStep = createGraphStep(center, offset[0] ** 2 + offset[1] ** 2);
+  const figure = illustrateCircle(center, offset[0] ** 2 + offset[1] ** 2);
 
   function solve(makesMistake) {
     const { midpoint, step } = findMidpoint(endpoints, { stepName: 'findCenter', label: '(h, k)' }, makesMistake);
     const measurement = measureRadius(midpoint, endpoints[1], makesMistake);
     const { steps, answer } = writeEquation({ center: midpoint, radiusSquare: measurement.radiusSquare }, makesMistake);
-    return { steps: [step, measurement.step, steps, graphStep], answer };
+    return { steps: [step, { ...measurement.step, figure }, steps], answer };
   }
 
   const [first, second] = endpoints.map(formatPair);
@@ -146,12 +150,12 @@ function drawGeneralForm(random) {
   const center = drawPoint(random, 7);
   const radiusSquare = random.drawBoolean(0.75) ? random.drawInteger(2, 8) ** 2 : random.drawInteger(5, 40);
   const equation = expandSquares(center, [1, 1], radiusSquare);
-  const graphStep = createGraphStep(center, radiusSquare);
+  const figure = illustrateCircle(center, radiusSquare);
 
   function solve(makesMistake) {
     const { steps, math, rightConstant } = completeSquaresInEquation(equation, makesMistake);
     // A right side of 0 describes a point, which has no standard form.
-    return rightConstant.equals(0) ? null : { steps: [steps, graphStep], answer: math };
+    return rightConstant.equals(0) ? null : { steps: illustrateLastStep(steps, figure), answer: math };
   }
 
   return { prompt: createPrompt('rewrite', formatGeneralEquation(equation)), solve };

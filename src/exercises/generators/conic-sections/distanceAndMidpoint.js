@@ -70,6 +70,7 @@ function drawMidpointCoordinate(random) {
   if (A.some((coordinate, index) => Math.abs(coordinate) === Math.abs(B[index]))) return null;
   const axis = drawAxis(random);
   const M = translatePoint(A, B).map((sum) => sum / 2);
+  if (M[0] === M[1]) return null;
   const figure = createIllustration({ curves: [createSegment([A, B])], points: markNamedPoints({ A, B, M }) });
 
   function solve(makesMistake) {

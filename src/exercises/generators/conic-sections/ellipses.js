@@ -73,7 +73,7 @@ export default {
     (random) => createAxesProblem(drawBySemiAxes(random, drawPoint(random, 5), 7)),
     (random) => createVertexAndFocusProblem(drawByFocalDistance(random), [random.drawSign(), random.drawSign()]),
     (random) => createFociProblem(drawByFocalDistance(random)),
-    (random) => createGeneralFormProblem(drawBySemiAxes(random, drawPoint(random, 3), 6)),
+    (random) => createGeneralFormProblem(drawBySemiAxes(random, drawPoint(random, 3), 5)),
   ],
   statements,
   concepts: ['definition', 'meaningOfA', 'equalDenominators', 'fociApproach', 'rightSideOne', 'recognition'],

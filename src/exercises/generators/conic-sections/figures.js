@@ -18,6 +18,11 @@ export function createIllustration({ curves, points, extentPoints = [] }) {
   return { type: 'graph', xRange, yRange, curves, points };
 }
 
+/** Returns a copy of steps whose last one is illustrated by figure. */
+export function illustrateLastStep(steps, figure) {
+  return steps.map((step, index) => (index === steps.length - 1 ? { ...step, figure } : step));
+}
+
 export const markPoint = ([x, y], label, style) => ({ x, y, label, style });
 
 export function createSegment(points, options = {}) {

@@ -8,7 +8,6 @@ import {
 } from './centralConics';
 import {
   createGeneralFormProblem,
-  createGraphStep,
   createVertexAndFocusProblem,
   divideIntoStandardForm,
   writeFromFocalDistance,
@@ -25,7 +24,7 @@ import {
   orderByAxis,
   ORIGIN,
 } from './coordinates';
-import { createCentralConicGraph } from './figures';
+import { createCentralConicGraph, illustrateCentralConic, illustrateLastStep } from './figures';
 import statements from './hyperbolasStatements';
 
 const shape = 'hyperbola';
@@ -44,7 +43,7 @@ function drawByFocalDistance(random, center, maxFocalDistance) {
 function createClearedFormProblem(hyperbola) {
   function solve(makesMistake) {
     const { steps, answer } = divideIntoStandardForm({ ...hyperbola, ...clearDenominators(hyperbola) }, makesMistake);
-    return { steps: [steps, createGraphStep(hyperbola)], answer };
+    return { steps: illustrateLastStep(steps, illustrateCentralConic(hyperbola)), answer };
   }
 
   return { prompt: createPrompt('rewrite', formatClearedForm(hyperbola)), solve };

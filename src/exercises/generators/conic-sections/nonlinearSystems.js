@@ -32,6 +32,8 @@ function drawGraphedSystem(random) {
   const solutions = offsets.map(getParabolaPoint);
   if (solutions.some(([, y]) => Math.abs(y) > MAX_GRAPH_HEIGHT)) return null;
   const [[x1, y1], [x2, y2]] = solutions;
+  // Between adjacent crossings, the line is too close to the parabola to tell them apart.
+  if (x2 - x1 === 1) return null;
   const description = createMessage('figures.lineAndParabola', {
     parabolaPoints: formatGridPoints(createRange(-3, 3).map(getParabolaPoint)),
     linePoints: formatGridPoints(createRange(x1 - 1, x2 + 1).map((x) => [x, y1 + ((y2 - y1) * (x - x1)) / (x2 - x1)])),
@@ -66,9 +68,9 @@ function drawLineAndCircle(random) {
 }
 
 function drawParabolaAndCircle(random) {
-  const first = random.drawInteger(1, 4) ** 2;
+  const first = random.drawInteger(1, 3) ** 2;
   // Two positive squares give four solutions, a 0 gives three, and a negative one gives two.
-  const candidates = random.drawBoolean() ? [0, 1, 4, 9, 16] : createRange(-5, -1);
+  const candidates = random.drawBoolean() ? [0, 1, 4, 9, 16] : createRange(-8, -1);
   const second = random.drawMember(candidates.filter((square) => Math.abs(first + square) % 2 === 1));
   return createParabolaAndCircleProblem([first, second], random.drawSign());
 }
