@@ -1,1 +1,5 @@
-export default {};
+import rationalZeros from './rationalZeros';
+
+export default {
+  'rational-zeros': rationalZeros,
+};
