@@ -29,3 +29,12 @@ test('compares only positive values under the positive domain hint', () => {
 test('rejects a false fact about a problem without solutions', () => {
   expect(checkStep('fact', '2(x + 1) = 2x + 1', { answerKind: 'solutionSet' }, { answer: 'x = x + 1' })).toBe(false);
 });
+
+test('compares negative solutions of a variable that is not an index under the positiveInteger domain hint', () => {
+  const item = { ...EXPRESSION_ITEM, domainHints: 'positiveInteger' };
+  const steps = [
+    { relation: 'premise', math: 'r^3 = -27' },
+    { relation: 'sameSolutions', math: 'r = -9' },
+  ];
+  expect(isValidStep(steps, 1, item, { answer: '(-3)^n', bindings: { r: -3 } })).toBe(false);
+});

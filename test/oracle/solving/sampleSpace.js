@@ -36,7 +36,7 @@ export function createSampleSpace(nodes, { domainHints, isComplex }) {
   return {
     variables,
     integerVariables: hasIntegerHint
-      ? variables.filter((name) => /^[nk]$/.test(name) || variables.length === 1)
+      ? variables.filter((name) => /^[nk]$/.test(name))
       : nodes.flatMap((node) => getIntegerVariables(node)),
     isPositive: hints.includes('positive'),
     isComplex: Boolean(isComplex) || nodes.some((node) => hasImaginaryUnit(node) || hasConjugate(node)),
