@@ -67,3 +67,11 @@ test('solveSystem finds the intersections of a circle and a hyperbola', () => {
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
+
+test('solveSystem converges where rounding makes the root iteration cycle', () => {
+  const equations = ['y = (x + 3)^2 - 1', '0(x + 4) = (-2 - (-4))(y - 0)'];
+  expect(solveSystem(equations, ['x', 'y'])).toEqual([
+    { x: -4, y: 0 },
+    { x: -2, y: 0 },
+  ]);
+});

@@ -66,6 +66,8 @@ function createInitialEstimates(polynomial) {
 function findSimpleRoots(polynomial) {
   if (polynomial.length < 2) return [];
   if (polynomial.length === 2) return [snapToFraction(negate(divide(polynomial[0], polynomial[1])))];
+  // Near a root at 0 the rounding error shrinks with the correction, so the iteration would never stop.
+  if (isZero(polynomial[0])) return [createScalar(0, 0), ...findSimpleRoots(polynomial.slice(1))];
   const roots = createInitialEstimates(polynomial);
   const errors = [];
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
@@ -79,7 +81,8 @@ function findSimpleRoots(polynomial) {
       );
       const correction = divide(residual, slope);
       errors[index] = 3 * correction.error;
-      hasConverged &&= isZero(correction);
+      // Rounding tiny imaginary parts to 0 can keep a correction cycling just above its own error bound.
+      hasConverged &&= getMagnitude(correction) <= errors[index];
       roots[index] = createScalar(root.re - correction.re, root.im - correction.im);
     });
     if (hasConverged) return roots.map(({ re, im }, index) => snapToFraction(createScalar(re, im, errors[index])));
