@@ -6,6 +6,7 @@ import {
   formatRadical,
   formatSolutionSet,
   isPerfectSquare,
+  makeNoMistake,
 } from '../../toolkit';
 import {
   clearDenominators,
@@ -152,7 +153,7 @@ function createStandardFormProblem(conic, target) {
 
 function createClearedFormProblem(conic) {
   // The mistakes of this division belong to the subtopics that ask for the standard form.
-  const division = divideIntoStandardForm({ ...conic, ...clearDenominators(conic) }, () => false);
+  const division = divideIntoStandardForm({ ...conic, ...clearDenominators(conic) }, makeNoMistake);
 
   function solve(makesMistake) {
     const { steps, answer } = findPoints(conic, 'foci', makesMistake);
