@@ -143,9 +143,9 @@ export default {
       const scale = random.drawMember([1, 1, 2, 3, 4, 5]);
       return createSquareProblem({ scale, root: random.drawInteger(2, scale === 1 ? 15 : 7) });
     },
-    (random) => createSquareProblem({ center: random.drawSigned(1, 9), root: random.drawInteger(2, 10) }),
+    (random) => createSquareProblem({ center: random.drawSigned(1, 9), root: random.drawInteger(2, 12) }),
     (random) => {
-      const [real, imaginary] = [random.drawSigned(1, 7), random.drawInteger(1, 7)];
+      const [real, imaginary] = [random.drawSigned(1, 9), random.drawInteger(1, 8)];
       return createFormulaProblem([1, -2 * real, real ** 2 + imaginary ** 2]);
     },
     drawFractionProblem,
