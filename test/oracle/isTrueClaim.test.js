@@ -89,3 +89,7 @@ test.each(
 )('rejects %j', (lines) => {
   expect(isTrueClaim(lines)).toBe(false);
 });
+
+test('rejects an identity whose difference of sides has a simple root at 0', () => {
+  expect(isTrueClaim(['x^4y = xy^4'])).toBe(false);
+});
