@@ -16,6 +16,7 @@ import {
   createBinomialStep,
   expandGroups,
   factorGroups,
+  flipSecondSign,
   formatFactors,
   getSharedKey,
   isPrimitive,
@@ -37,14 +38,12 @@ function chooseFactor(factor, terms, makesMistake) {
 function divideTerms(factor, rest, makesMistake) {
   const terms = distributeMonomial(factor, rest);
   const describeTerm = (index) => ({ product: `${formatMonomial(terms[index])} = ${formatPair(factor, rest[index])}` });
-  const replaceTerm = (index, term) => rest.map((other, otherIndex) => (otherIndex === index ? term : other));
 
   if (makesMistake('divideFirstOnly', describeTerm(1))) return [rest[0], ...terms.slice(1)];
-  if (factor[0] < 0) {
-    if (makesMistake('keepSigns', describeTerm(1))) return [rest[0], ...rest.slice(1).map(negateMonomial)];
-  } else if (makesMistake('flipSign', describeTerm(1))) return replaceTerm(1, negateMonomial(rest[1]));
+  if (factor[0] < 0 && makesMistake('keepSigns', describeTerm(1)))
+    return [rest[0], ...rest.slice(1).map(negateMonomial)];
   if (factor[1] && makesMistake('keepExponent', describeTerm(0))) {
-    return replaceTerm(0, multiplyMonomials(rest[0], [1, factor[1]]));
+    return [multiplyMonomials(rest[0], [1, factor[1]]), ...rest.slice(1)];
   }
   return rest;
 }
@@ -65,7 +64,10 @@ function createCommonFactorProblem(factor, rest) {
     const quotients = divideTerms(factor, rest, makesMistake);
     const shownFactor = chooseFactor(factor, terms, makesMistake);
     const dropsOne = leftoverTerm && makesMistake('dropOne', { term: formatMonomial(terms[2]), one: leftoverTerm[0] });
-    const answer = prefixFactor(shownFactor, formatMonomials(dropsOne ? quotients.slice(0, -1) : quotients));
+    const product = `${formatMonomial(terms[1])} = ${formatPair(factor, rest[1])}`;
+    const flipsSign = factor[0] > 0 && makesMistake('flipSign', { product });
+    const copiedTerms = flipsSign ? [...flipSecondSign(quotients), ...quotients.slice(2)] : quotients;
+    const answer = prefixFactor(shownFactor, formatMonomials(dropsOne ? copiedTerms.slice(0, -1) : copiedTerms));
     const steps = [
       createFactStep('findDivisor', products.join(', '), { divisor }),
       createEqualStep('writeProducts', quotients.map((term) => formatPair(shownFactor, term)).join(' + '), {
