@@ -2,6 +2,7 @@ import {
   createEquivalentStep,
   createFraction,
   formatMath,
+  formatOperand,
   formatSum,
   getDenominator,
   getLcm,
@@ -70,6 +71,7 @@ function clearDecimals(sides, makesMistake) {
 }
 
 function formatMultiple(summand, multiplier) {
+  if (summand.literal === '') return formatMath`${multiplier} * ${formatOperand(summand.coefficient)}`;
   const sign = Math.sign(Number(summand.coefficient));
   const product = formatMath`${multiplier} * ${formatSummand(scaleSummand(summand, sign))}`;
   return sign < 0 ? formatMath`-${product}` : product;
@@ -90,7 +92,8 @@ function clearDenominators(sides, makesMistake) {
   function multiplySummand(summand) {
     if (summand === skippedSummand) return summand;
     const factor = erasesDenominator && summand === fractionSummand ? denominator : multiplier;
-    return { ...scaleSummand(summand, factor), isQuotient: false };
+    const product = { ...scaleSummand(summand, factor), isQuotient: false };
+    return product.terms?.length === 1 ? scaleSummand(product.terms[0], product.coefficient) : product;
   }
 
   const products = mapSummands(sides, (summand) =>

@@ -106,7 +106,7 @@ function drawRoles(random) {
 /** ax + by = c, for y */
 function drawStandardForm(random) {
   const [a, b, c] = [random.drawInteger(1, 9), random.drawSigned(2, 7), random.drawInteger(2, 20)];
-  if (getGcd(a, b, c) > 1) return null;
+  if (getGcd(b, c) > 1) return null;
   return createProblem({
     variable: 'y',
     coefficient: b,
