@@ -19,6 +19,10 @@ test('createFunction returns NaN at a pole', () => {
   expect(createFunction('1/(t^2 - 2)', 't')(Math.SQRT2)).toBeNaN();
 });
 
+test('solveEquation converges on a cubic with a double root', () => {
+  expect(solveEquation('x^3 + 9x^2 + 24x + 20 = 0')).toEqual([-5, -2]);
+});
+
 test('createInverse inverts a shifted cube', () => {
   expect(createInverse('(x - 2)^3 + 6')(23)).toBeCloseTo(2 + Math.cbrt(17));
 });
