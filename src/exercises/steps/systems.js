@@ -147,13 +147,19 @@ function backSubstitute({ equations, variables, index, knownValue }, makesMistak
     definition,
     (name, values) => name === 'linear:mistakes.keepConstantSign' && makesMistake(name, values),
   );
+  const evaluation = formatMath`${formatLinear(definition)} => ${unknown} = ${linear.value}`;
+  const flipsSign =
+    linear.steps.length > 0 && makesMistake('systems:mistakes.flipSecondValueSign', { variable: unknown, evaluation });
+  const result = flipsSign ? linear.value.neg() : linear.value;
+  const lastStep = linear.steps[linear.steps.length - 1];
   const values = { unknown, variable, equation: formatStandardForm(equation, { variables }) };
   const steps = [
     createPremiseStep('systems:steps.backSubstitute', formatMath`${formatSum(terms)} = ${equation[2]}`, values),
     createEquivalentStep('systems:steps.evaluateKnownTerm', formatLinear(definition), {}, { isAside: true }),
-    linear.steps,
+    linear.steps.slice(0, -1),
+    lastStep && { ...lastStep, math: formatMath`${unknown} = ${result}` },
   ];
-  return { steps, value: linear.value };
+  return { steps, value: result };
 }
 
 /** Solves two equations by elimination, in at most 6 cards. The caller shows the system first. */

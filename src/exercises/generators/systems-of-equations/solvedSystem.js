@@ -1,8 +1,16 @@
 import { concludeSystem } from '../../steps/systems';
-import { createFactStep, createPrompt, formatMath, getDenominator, getGcd } from '../../toolkit';
+import {
+  createFactStep,
+  createPrompt,
+  formatMath,
+  formatOperand,
+  getDenominator,
+  getGcd,
+  getNumerator,
+} from '../../toolkit';
 
-const MAX_DENOMINATOR = 5;
-const MAX_MAGNITUDE = 60;
+const MAX_DENOMINATOR = 3;
+const MAX_NUMERATOR = 45;
 
 /** The share of systems without a solution, at the difficulty that has them. */
 export const NO_SOLUTION_PROBABILITY = 0.15;
@@ -20,13 +28,14 @@ export function createSystemPrompt(system, mayBeEmpty) {
 }
 
 /** Formats the equation [a, b, c] with the coordinates of a point in place of its variables. */
-export function formatSubstitutedEquation([a, b, c], [x, y], symbol = '=') {
-  return formatMath`${a}(${x}) + ${b}(${y}) ${symbol} ${c}`;
+export function formatSubstitutedEquation([a, b, c], [x, y]) {
+  return formatMath`${a}${formatOperand(x)} + ${b}${formatOperand(y)} = ${c}`;
 }
 
 /** Like concludeSystem, but returns null for a mistake whose values no learner would accept as an answer. */
 export function concludePlausibly(result, makesMistake) {
-  const isPlausible = (value) => getDenominator(value) <= MAX_DENOMINATOR && value.abs().lte(MAX_MAGNITUDE);
+  const isPlausible = (value) =>
+    getDenominator(value) <= MAX_DENOMINATOR && Math.abs(getNumerator(value)) <= MAX_NUMERATOR;
   return result && (result.values ?? []).every(isPlausible) ? concludeSystem(result, makesMistake) : null;
 }
 

@@ -32,10 +32,14 @@ function createSolvableProblem(rows, solution, options) {
   return hasOneSolution(equations) ? createProblem(equations, options) : null;
 }
 
+/** Whether no unknown cancels until an equation is multiplied. */
+const needsScaling = ([first, second]) =>
+  first.every((coefficient, index) => Math.abs(coefficient) !== Math.abs(second[index]));
+
 /** The first equation is given with its y term on the right. */
 function createUnarrangedProblem(rows, solution) {
   const [first, second] = rows.map(([a, b]) => createEquation(a, b, solution));
-  if (!hasOneSolution(rows) || ![first, second].every(isReduced)) return null;
+  if (!hasOneSolution(rows) || !needsScaling(rows) || ![first, second].every(isReduced)) return null;
   const [a, b, c] = first;
   const formatChecks = ([x, y]) => [
     formatMath`${a}(${x}) = ${-b}(${y}) + ${c}`,
@@ -88,7 +92,8 @@ export default {
       const unitRow = random.drawBoolean()
         ? [1, random.drawSigned(2, 5)]
         : [random.drawInteger(2, 5), random.drawSign()];
-      return createSolvableProblem(random.shuffle([drawRow(random), unitRow]), drawSolution(random, -6, 6));
+      const rows = random.shuffle([drawRow(random), unitRow]);
+      return needsScaling(rows) ? createSolvableProblem(rows, drawSolution(random, -6, 6)) : null;
     },
     (random) => {
       const [row, solution] = [drawRow(random), drawSolution(random, -5, 5)];

@@ -56,16 +56,18 @@ function createTwoLineGraph([first, second], markedPoints, description) {
 }
 
 /** Returns the point that is reported as the solution, or null for none. */
-function choosePoint([first, second], makesMistake) {
+function choosePoint([first, second], makesMistake, { mayBeParallel = false } = {}) {
   const xIntercept = createFraction(-second.intercept, second.slope);
   if (makesMistake('reportYIntercept')) return [0, second.intercept];
-  if (makesMistake('reportOtherYIntercept')) return [0, first.intercept];
-  if (isInteger(xIntercept) && makesMistake('reportXIntercept')) return [Number(xIntercept), 0];
+  if (isWithin(MAX_GRID_COORDINATE, [xIntercept]) && makesMistake('reportXIntercept')) return [Number(xIntercept), 0];
   const crossing = findCrossing(first, second);
   if (crossing) {
-    if (first.slope.mul(second.slope).gt(0) && makesMistake('assumeParallel')) return null;
-    return makesMistake('systems:mistakes.swapUnknowns', { first: 'x', second: 'y' }) ? crossing.reverse() : crossing;
+    if (mayBeParallel && first.slope.mul(second.slope).gt(0) && makesMistake('assumeParallel')) return null;
+    const [x, y] = crossing;
+    if (makesMistake('miscountSquares')) return [x + Math.sign(x), y + Math.sign(y)];
+    return makesMistake('swapCoordinates') ? [y, x] : crossing;
   }
+  if (makesMistake('reportOtherYIntercept')) return [0, first.intercept];
   const stepCount = Math.ceil(DISTANT_STEP_COUNT / getDenominator(second.slope));
   return makesMistake('expectDistantCrossing') ? moveAlongLine([0, second.intercept], second.slope, stepCount) : null;
 }
@@ -127,7 +129,8 @@ function createPlottingProblem(drawnLine, givenLine, standardForm) {
     const isReadable = crossing ? isWithin(MAX_MISREAD_COORDINATE, crossing) : line.intercept !== drawnLine.intercept;
     if (!isReadable || Math.abs(line.intercept) > MAX_MISREAD_COORDINATE) return null;
     const figure = crossing ? createTwoLineGraph([drawnLine, line], [crossing]) : undefined;
-    return concludeWithPoint([solved.steps, steps], choosePoint([drawnLine, line], makesMistake), { figure });
+    const point = choosePoint([drawnLine, line], makesMistake, { mayBeParallel: Boolean(standardForm) });
+    return concludeWithPoint([solved.steps, steps], point, { figure });
   }
 
   const [first, second] = points.map((point) => formatPoint(...point));
@@ -162,7 +165,7 @@ function drawStandardFormProblem(random) {
   const [crossingLine, givenLine] = drawCrossingLines(random, [...INTEGER_SLOPES, ...FRACTIONAL_SLOPES]);
   const { slope, intercept } = givenLine;
   const parallelLine = { slope, intercept: random.drawExcluding(-4, 4, [intercept]) };
-  const b = random.drawSign() * (isInteger(slope) ? random.drawInteger(2, 3) : getDenominator(slope));
+  const b = -Math.sign(Number(slope)) * (isInteger(slope) ? random.drawInteger(2, 3) : getDenominator(slope));
   const drawnLine = random.drawBoolean(PARALLEL_PROBABILITY) ? parallelLine : crossingLine;
   return createPlottingProblem(drawnLine, givenLine, [Number(slope.mul(-b)), b, b * intercept]);
 }
