@@ -96,6 +96,11 @@ describe('fitMath', () => {
     expect(getHeight(layout)).toBeGreaterThan(2 * getHeight(typesetMath(POLYNOMIAL)));
   });
 
+  test('shrinks instead of wrapping when a wrap would leave one letter on its line', () => {
+    const formula = 'x = (-(-4) ± sqrt((-4)^2 - 4(3)(-2)))/(2(3))';
+    expect(fitMath(formula, 0.75 * getWidth(formula)).layout).toBe(typesetMath(formula));
+  });
+
   test('overflows at the minimum scale when a formula cannot wrap', () => {
     expect(fitMath(`1/(${POLYNOMIAL})`, 4)).toMatchObject({ scale: MIN_MATH_SCALE, isOverflowing: true });
   });

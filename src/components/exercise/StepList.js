@@ -28,11 +28,13 @@ const Content = styled(Column)`
 /** A worked solution. startMath is the line that the first step rewrites, if there is one. */
 export default function StepList({ steps, startMath }) {
   const { mathSizes } = useTheme();
+  const answerStep = steps.filter(({ isAside }) => !isAside).pop();
 
   return (
     <View>
       {steps.map((step, index) => {
         const isLast = index === steps.length - 1;
+        const isAnswer = step === answerStep;
         const previousMath =
           steps
             .slice(0, index)
@@ -41,7 +43,7 @@ export default function StepList({ steps, startMath }) {
         return (
           <Step key={index} $gap="md">
             <Column $align="center">
-              <StepNumber number={index + 1} tone={isLast ? 'correct' : 'primary'} isFilled={isLast} />
+              <StepNumber number={index + 1} tone={isAnswer ? 'correct' : 'primary'} isFilled={isAnswer} />
               {!isLast && <Connector />}
             </Column>
             <Content $fill $gap="sm" $isLast={isLast}>
