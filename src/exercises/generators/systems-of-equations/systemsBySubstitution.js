@@ -20,6 +20,8 @@ import {
   NO_SOLUTION_PROBABILITY,
 } from './solvedSystem';
 
+const MAX_CONSTANT = 20;
+
 /** The variable at index is given as slope times the other one plus a constant; the other equation has a and b. */
 function createIsolatedProblem({ index, slope, a, b, solution }) {
   const intercept = solution[index] - slope * solution[1 - index];
@@ -53,7 +55,7 @@ function createFractionProblem(first, [p, q], solution) {
   const total = solution[0] / p + solution[1] / q;
   const multiple = getLcm(p, q);
   const cleared = createEquation(multiple / p, multiple / q, solution);
-  if (total === 0 || !hasOneSolution([first, cleared])) return null;
+  if (total === 0 || Math.abs(first[2]) > MAX_CONSTANT || !hasOneSolution([first, cleared])) return null;
 
   const formatFractions = (x, y) => formatMath`${x}/${p} + ${y}/${q} = ${total}`;
   const formatChecks = (values) => [

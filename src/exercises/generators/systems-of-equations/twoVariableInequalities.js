@@ -24,6 +24,7 @@ import {
   formatPointTest,
   formatStatements,
   getEdgeHeight,
+  getEdgePoints,
   GRID_POINTS,
   isOnEdge,
   markEdgePoints,
@@ -96,7 +97,9 @@ function convertToStandardForm({ slope, intercept, symbol }, makesMistake) {
 /** form is how the options are written: slopeIntercept, standard or system. */
 function createGraphProblem(halfPlanes, form) {
   const point = findTestPoint(halfPlanes);
-  if (!point) return null;
+  // A mark where a solid edge meets a dashed one would have to be both filled and open.
+  const isCorner = (edgePoint) => halfPlanes.filter((halfPlane) => isOnEdge(halfPlane, edgePoint)).length > 1;
+  if (!point || halfPlanes.flatMap(getEdgePoints).some(isCorner)) return null;
 
   function solve(makesMistake) {
     const reading = readRegion(halfPlanes, point, makesMistake);
