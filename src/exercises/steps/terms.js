@@ -43,7 +43,9 @@ export function formatSummand({ coefficient, literal, terms, isQuotient }) {
     const quotient = formatMath`${formatTerms(terms)}/${getDenominator(coefficient)}`;
     return Number(coefficient) < 0 ? formatMath`-${quotient}` : quotient;
   }
-  if (terms && Number(coefficient) === 1) return formatMath`(${formatTerms(terms)})`;
+  if (terms && Number(coefficient) === 1) {
+    return terms.length === 1 ? formatTerms(terms) : formatMath`(${formatTerms(terms)})`;
+  }
   if (terms) return formatMath`${coefficient}(${formatTerms(terms)})`;
   if (literal === '') return formatValue(coefficient);
   return isFraction(coefficient) ? formatScaled(coefficient, literal) : formatMath`${coefficient}${literal}`;
@@ -74,6 +76,7 @@ export function sumLikeTerms(terms) {
 }
 
 function getDistributionValues(groups) {
+  if (groups.every(({ terms }) => terms.length === 1)) return { context: 'product' };
   const scaledGroups = groups.filter(({ coefficient }) => Number(coefficient) !== 1);
   if (scaledGroups.length === 0) return { context: 'plus' };
   if (scaledGroups.length > 1) return { context: 'several' };

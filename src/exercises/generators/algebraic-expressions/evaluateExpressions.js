@@ -18,7 +18,7 @@ const createPower = (coefficient, base, exponent = 1) => ({ coefficient, base, e
 function formatTerm({ coefficient, base, exponent }) {
   if (exponent === 0) return formatValue(coefficient);
   if (typeof base === 'string') return formatMath`${coefficient}${base}^${exponent}`;
-  if (Math.abs(coefficient) > 1) return formatMath`${coefficient}(${base})^${exponent}`;
+  if (Math.abs(coefficient) !== 1) return formatMath`${coefficient}(${base})^${exponent}`;
   const power = formatMath`${formatOperand(base)}^${exponent}`;
   return coefficient < 0 ? formatMath`-${power}` : power;
 }
@@ -60,19 +60,24 @@ function evaluatePowers(expression, makesMistake) {
   });
 }
 
+/** Returns what a product and a constant, in either order, become when they are added before multiplying. */
+function addBeforeMultiplying([first, second]) {
+  return first.exponent === 1
+    ? createPower(first.coefficient, first.base + second.coefficient)
+    : createPower(first.coefficient + second.coefficient, second.base);
+}
+
 function evaluateProducts(expression, makesMistake) {
-  const [first, second, third] = expression.flat();
-  const isProductPlusConstant = !third && first.exponent === 1 && second.exponent === 0;
-  if (isProductPlusConstant && makesMistake('addFirst', { product: formatTerm(first) })) {
-    return [[createPower(first.coefficient, first.base + second.coefficient)]];
+  const productTerm = findLinearTerm(expression, ({ coefficient }) => Math.abs(coefficient) > 1);
+  const isProductAndConstant = productTerm && expression.flat().length === 2;
+  if (isProductAndConstant && makesMistake('addFirst', { product: formatTerm(productTerm) })) {
+    return [[addBeforeMultiplying(expression[0])]];
   }
-  const positiveTerm = findLinearTerm(expression, ({ coefficient }) => coefficient > 1);
   const negativeTerm = findLinearTerm(expression, ({ coefficient, base }) => coefficient < 0 && base < 0);
   return mapTerms(expression, (term) => {
     const value = term.coefficient * term.base;
     const values = { product: formatTerm(term), value };
-    if (term === positiveTerm && makesMistake('addFactors', values))
-      return createConstant(term.coefficient + term.base);
+    if (term === productTerm && makesMistake('addFactors', values)) return createConstant(term.coefficient + term.base);
     return createConstant(term === negativeTerm && makesMistake('negativeProduct', values) ? -value : value);
   });
 }

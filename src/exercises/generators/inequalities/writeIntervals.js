@@ -30,15 +30,16 @@ export function createMembershipStep(rays, connective) {
 }
 
 /** Returns interval with the brackets that a learner writes at its finite endpoints. */
-function chooseBrackets(interval, makesMistake) {
+function chooseBrackets(interval, isSingleRay, makesMistake) {
   function chooseIsClosed(mistakeName, endpoint, isClosed) {
     const values = { endpoint, context: isClosed ? 'included' : 'excluded' };
-    return isFiniteEndpoint(endpoint) && makesMistake(mistakeName, values) ? !isClosed : isClosed;
+    const name = `inequalities:shared.${isSingleRay ? 'swapBracket' : mistakeName}`;
+    return isFiniteEndpoint(endpoint) && makesMistake(name, values) ? !isClosed : isClosed;
   }
   return {
     ...interval,
-    isFromClosed: chooseIsClosed('inequalities:shared.swapLeftBracket', interval.from, interval.isFromClosed),
-    isToClosed: chooseIsClosed('inequalities:shared.swapRightBracket', interval.to, interval.isToClosed),
+    isFromClosed: chooseIsClosed('swapLeftBracket', interval.from, interval.isFromClosed),
+    isToClosed: chooseIsClosed('swapRightBracket', interval.to, interval.isToClosed),
   };
 }
 
@@ -57,7 +58,8 @@ function getNotationValues(intervals) {
  */
 export function writeIntervals(intervals, makesMistake, options = {}) {
   const mergedIntervals = mergeIntervals(intervals);
-  const writtenIntervals = mergedIntervals.map((interval) => chooseBrackets(interval, makesMistake));
+  const isSingleRay = mergedIntervals.flatMap(({ from, to }) => [from, to]).filter(isFiniteEndpoint).length === 1;
+  const writtenIntervals = mergedIntervals.map((interval) => chooseBrackets(interval, isSingleRay, makesMistake));
   const answer = formatIntervals(writtenIntervals);
   const { name = 'inequalities:shared.write', values = getNotationValues(mergedIntervals), hasFigure = true } = options;
   const figure = hasFigure && intervals.length > 0 ? createNumberLine(writtenIntervals) : undefined;

@@ -11,7 +11,7 @@ import {
   getDenominator,
 } from '../../toolkit';
 
-const MAX_ANSWER = 5000;
+const MAX_ANSWER = 2000;
 const MAX_DENOMINATOR = 12;
 
 export const createVariableTerm = (coefficient = 1) => createTerm(coefficient, 'x');
@@ -29,9 +29,10 @@ export function createResultStatement(isTrue, { value, flawedValue, definition }
 }
 
 /** Formats the Fraction value as an answer, or returns null if nobody would take it for one. */
-function formatAnswer(value, { allowsFractions, allowsNegatives }) {
+function formatAnswer(value, { isCount, allowsFractions, allowsNegatives }) {
   if (value.equals(0) || value.abs().gt(MAX_ANSWER) || (value.lt(0) && !allowsNegatives)) return null;
   const denominator = getDenominator(value);
+  if (isCount && denominator > 1) return null;
   if (allowsFractions && denominator <= MAX_DENOMINATOR) return formatValue(value);
   return 100 % denominator === 0 ? formatValue(Number(value)) : null;
 }
@@ -52,6 +53,7 @@ function chooseQuantity({ askedQuantity, otherQuantity }, structure, values, mak
 /**
  * Returns a word problem. Its texts are prompts.<structure>_<situation>, unknowns.<structure>_<situation>, which says
  * what x stands for, steps.<structure>, which builds the equation, and steps.<structure>Answer for an askedQuantity.
+ * isCount, allowsFractions and allowsNegatives limit the answers, right or wrong; by default they are positive decimals.
  * createModel(makesMistake) returns:
  * - equation: its two sides, each an expression as steps/terms.js defines it.
  * - flawedEquations: the equation that each mistake leads to, by the mistake's name.

@@ -33,6 +33,7 @@ function drawEqualCounts(random) {
     structure: 'equalCounts',
     situation,
     values: { low, high, total },
+    isCount: true,
     createModel: () => ({
       equation: [[createVariableTerm(low), createVariableTerm(high)], right],
       flawedEquations: {
@@ -54,6 +55,7 @@ function drawExtraItems(random) {
     structure: 'extraItems',
     situation,
     values: { low, high, extra, total },
+    isCount: true,
     createModel: () => ({
       equation: [[createVariableTerm(high), createGroup(low, largerCount)], right],
       flawedEquations: {
@@ -75,6 +77,7 @@ function drawKnownCount(random) {
     structure: 'knownCount',
     situation,
     values: { itemCount, low, high, total },
+    isCount: true,
     createModel: () => ({
       equation: [[highValue, createGroup(low, [createTerm(itemCount), createVariableTerm(-1)])], right],
       flawedEquations: {

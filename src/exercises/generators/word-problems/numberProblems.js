@@ -24,6 +24,7 @@ function drawMultiple(random, structure, situations, sign) {
     situation,
     values: { factor, amount, total },
     isDetailed: true,
+    isCount: ['stickers', 'points'].includes(situation),
     allowsNegatives: situation === 'number',
     createModel: () => ({
       equation: [createLinearTerms(factor, sign * amount), right],
@@ -52,7 +53,7 @@ function drawConsecutive(random) {
     };
   }
 
-  return createWordProblem({ structure: 'consecutive', situation, values: { total }, createModel });
+  return createWordProblem({ structure: 'consecutive', situation, values: { total }, isCount: true, createModel });
 }
 
 function drawSumAndDifference(random) {
@@ -87,6 +88,7 @@ function drawSplitTotal(random) {
     structure: 'splitTotal',
     situation: random.drawMember(['numbers', 'shelves', 'trees']),
     values: { total, factor, excess },
+    isCount: true,
     createModel: () => ({
       equation: [[multiple], [largerGroup, createTerm(excess)]],
       flawedEquations: {
