@@ -1,4 +1,5 @@
 import {
+  createConclusionStep,
   createEquivalentStep,
   createFraction,
   createPremiseStep,
@@ -36,7 +37,7 @@ export function findLineThroughPoint(point, slope, makesMistake) {
   const values = { point: formatPoint(...point) };
   if (makesMistake('lines:shared.mistakes.useYAsIntercept', values)) {
     const answer = formatSlopeIntercept(slope, point[1]);
-    return { steps: [createPremiseStep('lines:shared.steps.writeLineThroughPoint', answer, values)], answer };
+    return { steps: [createConclusionStep('lines:shared.steps.writeLineThroughPoint', answer, values)], answer };
   }
   const [x, y] = makesMistake('lines:shared.mistakes.swapPointCoordinates', values) ? [...point].reverse() : point;
   const substitution = formatMath`y - ${formatOperand(y)} = ${slope}(x - ${formatOperand(x)})`;
