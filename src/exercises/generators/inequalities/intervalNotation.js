@@ -19,6 +19,8 @@ import {
 import { createMembershipStep, formatBound, readRay, writeIntervals } from './writeIntervals';
 
 const FIGURE_RANGE = [-6, 6];
+// Dots on adjacent ticks nearly touch on a small phone.
+const MIN_DOT_DISTANCE = 2;
 
 const toRay = ({ symbol, value }) => createRay(symbol, value);
 const toSegment = ([lower, upper]) => intersectIntervals([toRay(lower)], [toRay(upper)]);
@@ -84,6 +86,7 @@ function drawWrittenSegment(random) {
 
 /** Returns the problem of reading intervals, which have bounds, from a number line described by figures.<shape>. */
 function createFigureProblem(shape, bounds, intervals, solve) {
+  if (bounds[1].value - bounds[0].value < MIN_DOT_DISTANCE) return null;
   const description = createMessage(`figures.${shape}`, {
     leftDot: describeDot(bounds[0]),
     rightDot: describeDot(bounds[1]),
