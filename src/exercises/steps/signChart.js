@@ -7,8 +7,8 @@ import {
   createMessage,
   createNumberLine,
   evaluatePolynomial,
+  formatIntervalInequality,
   formatIntervals,
-  formatMath,
   formatPolynomial,
   formatPolynomialTerms,
   formatSum,
@@ -58,17 +58,13 @@ export function formatFactors(factors) {
   return isSingleFactor(factors) ? factors[0].math : formatQuotient(factors, formatFactorBase);
 }
 
-function formatIntervalInequality({ from, to, isFromClosed, isToClosed }) {
-  if (from === -Infinity && to === Infinity) return 'x ∈ R';
-  if (Number(from) === Number(to)) return formatMath`x = ${from}`;
-  if (to === Infinity) return `x ${isFromClosed ? '>=' : '>'} ${formatValue(from)}`;
-  const upperPart = `x ${isToClosed ? '<=' : '<'} ${formatValue(to)}`;
-  return from === -Infinity ? upperPart : `${formatValue(from)} ${isFromClosed ? '<=' : '<'} ${upperPart}`;
-}
-
 /** Formats the union of intervals as inequalities in x joined by "or". */
 export function formatInequalities(intervals) {
-  return mergeIntervals(intervals).map(formatIntervalInequality).join(' or ') || '{}';
+  return (
+    mergeIntervals(intervals)
+      .map((interval) => formatIntervalInequality(interval))
+      .join(' or ') || '{}'
+  );
 }
 
 /** Formats values as the list x = 1, x = 2. */

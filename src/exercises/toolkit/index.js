@@ -3,6 +3,7 @@ export * from './formatMath';
 export * from './formatters';
 export * from './gridCurves';
 export * from './intervals';
+export * from './limitToFirstUse';
 export * from './lines';
 export * from './messages';
 export * from './noMistake';

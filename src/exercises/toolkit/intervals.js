@@ -38,6 +38,11 @@ export function createRay(symbol, boundary) {
 
 export const ALL_REALS = createInterval(-Infinity, Infinity);
 
+/** Opens each closed end of an interval, and closes each open end that is finite. */
+export function toggleEndpoints({ from, to, isFromClosed, isToClosed }) {
+  return createInterval(from, to, !isFromClosed, !isToClosed);
+}
+
 function isEmptyInterval({ from, to, isFromClosed, isToClosed }) {
   return Number(from) > Number(to) || (Number(from) === Number(to) && !(isFromClosed && isToClosed));
 }
@@ -89,6 +94,15 @@ function formatInterval({ from, to, isFromClosed, isToClosed }) {
 /** Formats the union of intervals, merged, in interval notation. */
 export function formatIntervals(intervals) {
   return mergeIntervals(intervals).map(formatInterval).join(' U ') || '{}';
+}
+
+/** Formats an interval as a statement about variable, such as -2 < x <= 5. */
+export function formatIntervalInequality({ from, to, isFromClosed, isToClosed }, variable = 'x') {
+  if (from === -Infinity && to === Infinity) return `${variable} ∈ R`;
+  if (Number(from) === Number(to)) return `${variable} = ${formatValue(from)}`;
+  if (to === Infinity) return `${variable} ${isFromClosed ? '>=' : '>'} ${formatValue(from)}`;
+  const upperPart = `${variable} ${isToClosed ? '<=' : '<'} ${formatValue(to)}`;
+  return from === -Infinity ? upperPart : `${formatValue(from)} ${isFromClosed ? '<=' : '<'} ${upperPart}`;
 }
 
 const createMark = (value) =>
