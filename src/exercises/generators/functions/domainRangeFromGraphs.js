@@ -5,9 +5,11 @@ import {
   createInterval,
   createNumberLine,
   createPrompt,
+  formatIntervalInequality,
   formatIntervals,
   mergeIntervals,
   sortAscending,
+  toggleEndpoints,
 } from '../../toolkit';
 import {
   createPiecesGraph,
@@ -34,18 +36,11 @@ const replaceEnds = (piece, kind, replacement) => ({
   start: piece.start === kind ? replacement : piece.start,
   end: piece.end === kind ? replacement : piece.end,
 });
-const toggleEnds = ({ from, to, isFromClosed, isToClosed }) => createInterval(from, to, !isFromClosed, !isToClosed);
 
 function reverseRay(interval) {
   const { from, to, isFromClosed, isToClosed } = interval;
   if (to === Infinity) return createInterval(-Infinity, from, false, isFromClosed);
   return from === -Infinity ? createInterval(to, Infinity, isToClosed) : interval;
-}
-
-function formatInequality({ from, to, isFromClosed, isToClosed }, variable) {
-  if (to === Infinity) return `${variable} ${isFromClosed ? '>=' : '>'} ${from}`;
-  const upperBound = `${variable} ${isToClosed ? '<=' : '<'} ${to}`;
-  return from === -Infinity ? upperBound : `${from} ${isFromClosed ? '<=' : '<'} ${upperBound}`;
 }
 
 /** Returns one interval per piece, as the learner reads it along axis. */
@@ -71,23 +66,24 @@ function joinIntervals(intervals, makesMistake) {
   if (merged.length > 1 && makesMistake('bridgeGap', { from: first.to, to: last.from })) {
     return [{ ...first, to: last.to, isToClosed: last.isToClosed }];
   }
-  return makesMistake('swapBrackets') ? merged.map(toggleEnds) : merged;
+  return makesMistake('swapBrackets') ? merged.map(toggleEndpoints) : merged;
 }
 
 /** Asks for the domain or the range, as axis selects, of the graph made of pieces. */
 function createProblem(pieces, axis) {
   const { variable, context } = AXIS_NAMES[axis];
+  const readingStepName = pieces.length > 1 ? 'readPieceBoundaries' : 'readBoundaries';
 
   function solve(makesMistake) {
     const intervals = readIntervals(pieces, axis, makesMistake);
     const boundaries = getBoundaries(intervals).map((value, index) => `${variable}_${index + 1} = ${value}`);
-    const inequalities = intervals.map((interval) => formatInequality(interval, variable));
+    const inequalities = intervals.map((interval) => formatIntervalInequality(interval, variable));
     const union = joinIntervals(intervals, makesMistake);
     const answer = formatIntervals(union);
     const isRay = boundaries.length === 1;
     const pieceContext = pieces.length > 1 ? 'pieces' : undefined;
     const steps = [
-      createFactStep(isRay ? 'readEndpoint' : 'readBoundaries', boundaries.join(', '), { context }),
+      createFactStep(isRay ? 'readEndpoint' : readingStepName, boundaries.join(', '), { context }),
       createEquivalentStep(isRay ? 'followArrow' : 'checkDots', inequalities.join(' or '), { context: pieceContext }),
       createConclusionStep('writeIntervals', answer, { context: pieceContext }, { figure: createNumberLine(union) }),
     ];
@@ -123,7 +119,7 @@ export default {
     },
     openDot(random, isTrue) {
       const piece = drawSegment(random);
-      return createCoverageStatement([piece], X_AXIS, [toggleEnds(projectPiece(piece, X_AXIS))], isTrue);
+      return createCoverageStatement([piece], X_AXIS, [toggleEndpoints(projectPiece(piece, X_AXIS))], isTrue);
     },
     turningPoint(random, isTrue) {
       const arc = drawArc(random);

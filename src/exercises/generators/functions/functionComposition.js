@@ -69,6 +69,9 @@ function createValueProblem(rules, names, value) {
 
 /** Asks for outer(inner(x)), written with the composition operator when usesOperator. */
 function createFormulaProblem(rules, names, { usesOperator = false } = {}) {
+  // With functions that commute, composing in the wrong order would be marked correct.
+  if (formatRule(composePolynomials(rules.f, rules.g)) === formatRule(composePolynomials(rules.g, rules.f)))
+    return null;
   const nested = formatNested(names);
   const expression = usesOperator ? `(${names[0]} ∘ ${names[1]})(x)` : nested;
 

@@ -12,6 +12,7 @@ import {
 } from '../../toolkit';
 import statements from './functionTransformationsStatements';
 import {
+  drawKeyPoint,
   findStretch,
   formatTransformed,
   getPointAtRun,
@@ -20,7 +21,7 @@ import {
   writeHorizontalShift,
 } from './transformedGraphs';
 
-const MAX_MARKED_HEIGHT = 5;
+const MAX_MARKED_HEIGHT = 4;
 
 const drawParent = (random) => random.drawMember(Object.values(PARENTS));
 const formatParent = (parent) => `f(x) = ${parent.format('x')}`;
@@ -96,7 +97,9 @@ function createDescribedProblem(transformed) {
 function createGraphProblem(transformed) {
   const { parent, a, h, k } = transformed;
   const point = getPointAtRun(transformed, 1);
-  if (Math.abs(point[1]) > MAX_MARKED_HEIGHT) return null;
+  // A marked point on both curves would not show which one it belongs to.
+  const marksParent = [[h, k], point].some(([x, y]) => parent.evaluate(x) === y);
+  if (marksParent || Math.abs(point[1]) > MAX_MARKED_HEIGHT) return null;
   const isShiftOnly = a === 1;
   const description = createMessage('figures.pair', { keyPoint: formatPoint(h, k), point: formatPoint(...point) });
 
@@ -121,7 +124,7 @@ function createGraphProblem(transformed) {
 }
 
 function drawTransformed(random, a, maxShift) {
-  const [h, k] = random.drawDistinct(2, 1, maxShift).map((distance) => random.drawSign() * distance);
+  const [h, k] = drawKeyPoint(random, maxShift);
   return { parent: drawParent(random), a, h, k };
 }
 

@@ -1,5 +1,11 @@
-import { createConclusionStep, createEquivalentStep, createPremiseStep, createPrompt, formatMath } from '../../toolkit';
-import { limitToFirstUse } from './limitToFirstUse';
+import {
+  createConclusionStep,
+  createEquivalentStep,
+  createPremiseStep,
+  createPrompt,
+  formatMath,
+  limitToFirstUse,
+} from '../../toolkit';
 
 // A function is the list of operations [type, operand] that it applies to its input, in order.
 
@@ -17,16 +23,18 @@ const OPERATIONS = {
 
 const applyOperation = (math, [type, operand]) => OPERATIONS[type].format(math, operand);
 const formatOperations = (operations, variable = 'x') => operations.reduce(applyOperation, variable);
+const isShift = ([type]) => type === 'add' || type === 'subtract';
 const drawShift = (random, max = 9) => [random.drawMember(['add', 'subtract']), random.drawInteger(2, max)];
 
 /** Returns the operation that the learner applies to both sides to undo the given one. */
-function chooseUndoing([type, operand], makesMistake) {
+function chooseUndoing(operation, makesMistake) {
+  const [type, operand] = operation;
   const values = { operand, context: type };
   if (type === 'subtractFrom') return [makesMistake('loseNegativeSign', { operand }) ? 'subtract' : type, operand];
   if (type === 'cube' && makesMistake('divideByExponent')) return ['divide', 3];
   if (type === 'cubeRoot' && makesMistake('multiplyByIndex')) return ['multiply', 3];
-  if (['add', 'subtract'].includes(type) && makesMistake('repeatShift', values)) return [type, operand];
-  if (['multiply', 'divide'].includes(type) && makesMistake('repeatScaling', values)) return [type, operand];
+  if (isShift(operation) && makesMistake('repeatShift', values)) return operation;
+  if (['multiply', 'divide'].includes(type) && makesMistake('repeatScaling', values)) return operation;
   return [OPERATIONS[type].inverse, operand];
 }
 
@@ -42,6 +50,14 @@ function isolateOutput(operations, makesMistake) {
 }
 
 const swapLastTwo = (operations) => [...operations.slice(0, -2), ...operations.slice(-2).reverse()];
+
+/** Whether the last two operations can be swapped without leaving uncombined constants, as in x + 9 - 6. */
+function canSwapLastTwo(operations) {
+  const swapped = swapLastTwo(operations);
+  return (
+    operations.length > 1 && !swapped.slice(1).some((operation, index) => isShift(operation) && isShift(swapped[index]))
+  );
+}
 
 function formatReciprocal(operations) {
   const [type, operand] = operations[operations.length - 1];
@@ -63,7 +79,7 @@ function createProblem(operations) {
     if (makesMistake('takeReciprocal')) return createShortcut(formatReciprocal(operations));
     if (makesMistake('negateFormula')) return createShortcut(formatMath`-${formula}`);
 
-    const keepsOrder = operations.length > 1 && makesMistake('keepOrder');
+    const keepsOrder = canSwapLastTwo(operations) && makesMistake('keepOrder');
     const { steps, inverse } = isolateOutput(
       keepsOrder ? swapLastTwo(operations) : operations,
       limitToFirstUse(makesMistake),
@@ -107,8 +123,9 @@ export default {
           ? [['cube'], ['multiply', random.drawInteger(2, 7)], drawShift(random)]
           : [drawShift(random), ['cube'], drawShift(random)],
       ),
+    // A factor of 3 would be confused with the index of the root beside it.
     (random) =>
-      createProblem([drawShift(random), ['cubeRoot'], ['multiply', random.drawInteger(2, 5)], drawShift(random)]),
+      createProblem([drawShift(random), ['cubeRoot'], ['multiply', random.drawMember([2, 4, 5])], drawShift(random)]),
   ],
 
   statements: {

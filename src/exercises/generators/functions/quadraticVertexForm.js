@@ -13,6 +13,7 @@ import {
   markGridPoints,
 } from '../../toolkit';
 import {
+  drawKeyPoint,
   findStretch,
   formatTransformed,
   getPointAtRun,
@@ -25,7 +26,6 @@ const parent = PARENTS.square;
 
 const formatVertexForm = (a, h, k) => formatTransformed({ parent, a, h, k });
 const expandVertexForm = (a, h, k) => [a, -2 * a * h, a * h ** 2 + k];
-const drawVertex = (random, max) => random.drawDistinct(2, 1, max).map((distance) => random.drawSign() * distance);
 
 function createRewriteProblem(coefficients) {
   if (coefficients[2] === 0) return null;
@@ -94,7 +94,7 @@ export default {
 
   problems: [
     (random) => createRewriteProblem(expandVertexForm(1, random.drawSigned(1, 6), random.drawSigned(1, 9))),
-    (random) => createVertexProblem(random.drawSigned(2, 5), drawVertex(random, 8)),
+    (random) => createVertexProblem(random.drawSigned(2, 5), drawKeyPoint(random, 8)),
     (random) => {
       const [a, run] = random.drawMember([
         [2, 1],
@@ -104,7 +104,7 @@ export default {
       ]);
       return createGraphProblem(
         createFraction(a).mul(random.drawSign()),
-        drawVertex(random, 5),
+        drawKeyPoint(random, 5),
         random.drawSign() * run,
       );
     },
@@ -117,25 +117,25 @@ export default {
 
   statements: {
     vertexSign(random, isTrue) {
-      const [h, k] = drawVertex(random, 8);
+      const [h, k] = drawKeyPoint(random, 8);
       const math = `f(x) = ${formatVertexForm(random.drawInteger(1, 4), h, k)}`;
       const x = isTrue ? h : -h;
       return { math, values: { claimed: formatPoint(x, k), h, k }, claim: [math, `f(${x}) = ${k}`] };
     },
     opening(random, isTrue) {
       const a = random.drawInteger(2, 5) * (isTrue ? 1 : -1);
-      const [h, k] = drawVertex(random, 8);
+      const [h, k] = drawKeyPoint(random, 8);
       const math = `f(x) = ${formatVertexForm(a, h, k)}`;
       return { math, values: { a }, claim: [math, `f(x) >= f(${h})`] };
     },
     minimumValue(random, isTrue) {
-      const [h, k] = drawVertex(random, 8);
+      const [h, k] = drawKeyPoint(random, 8);
       const math = `f(x) = ${formatVertexForm(random.drawInteger(1, 4), h, k)}`;
       const claimed = isTrue ? k : h;
       return { math, values: { claimed, h, k }, claim: [math, `f(${h}) = ${claimed}`] };
     },
     intercept(random, isTrue) {
-      const [h, k] = drawVertex(random, 5);
+      const [h, k] = drawKeyPoint(random, 5);
       const math = `f(x) = ${formatVertexForm(1, h, k)}`;
       const height = h ** 2 + k;
       const claimed = isTrue ? height : k;

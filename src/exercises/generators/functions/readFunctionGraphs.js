@@ -225,7 +225,8 @@ export default {
       return createLevelProblem(points, level, knownInput);
     },
     (random) => {
-      const [slope, intercept] = [random.drawSign(), random.drawInteger(-2, 2)];
+      // On a line through the origin, the heights of the crossings could not be told from their inputs.
+      const [slope, intercept] = [random.drawSign(), random.drawSigned(1, 2)];
       const getLevel = (x) => slope * x + intercept;
       const sides = drawSides(random, [TWO_CROSSINGS, THREE_CROSSINGS]);
       return createIntersectionProblem(drawWavePoints(random, sides, { getLevel, maxDistance: 4 }), getLevel);

@@ -7,11 +7,11 @@ import {
   formatPolynomialTerms,
   formatSum,
   formatValue,
+  limitToFirstUse,
   multiplyPolynomials,
   scalePolynomial,
   subtractPolynomials,
 } from '../../toolkit';
-import { limitToFirstUse } from './limitToFirstUse';
 
 // A rule is a polynomial of degree 1 or 2, and an input is a polynomial too: [4] is the number 4. Substituting gives
 // terms { coefficient, base, degree }, each standing for coefficient * (base)^degree.
@@ -119,7 +119,10 @@ function combineProducts(products, makesMistake) {
   const total = sum[sum.length - 1];
   const hasMixedSigns = constants.some((constant) => constant > 0) && constants.some((constant) => constant < 0);
   const values = { sum: `${formatSum(constants)} = ${total}` };
-  const flipsSign = hasMixedSigns && total !== 0 && makesMistake(getMistakeName('flipSumSign'), values);
+  // Nobody gets the sign of a plain subtraction such as 45 - 4 wrong.
+  const isPlainSubtraction = constants[0] > 0 && total > 0;
+  const flipsSign =
+    hasMixedSigns && !isPlainSubtraction && total !== 0 && makesMistake(getMistakeName('flipSumSign'), values);
   return flipsSign ? [...sum.slice(0, -1), -total] : sum;
 }
 

@@ -23,6 +23,11 @@ export function formatTransformed({ parent, a, h, k }) {
   return formatMath`${a}${parent.format(formatMath`x - ${h}`)} + ${k}`;
 }
 
+/** Draws [h, k], both nonzero and with different absolute values up to max. */
+export function drawKeyPoint(random, max) {
+  return random.drawDistinct(2, 1, max).map((distance) => random.drawSign() * distance);
+}
+
 /** Returns the point of the graph that lies run units to the right of its key point. */
 export function getPointAtRun({ parent, a, h, k }, run) {
   return [h + run, Number(a) * parent.evaluate(run) + k];
