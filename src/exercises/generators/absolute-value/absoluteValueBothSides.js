@@ -54,12 +54,15 @@ function solveEqualMagnitudes(previousSteps, left, right, makesMistake) {
   if (makesMistake('dropBars')) return solveOneCase({ left, right });
   if (makesMistake('omitEqualCase')) return solveOneCase({ left, right: scalePolynomial(right, -1) });
 
-  const cases = [right, negateSide(right, makesMistake)].map((side) => ({ left, right: side }));
-  const splitLine = right[1] === 0 ? formatCases(cases) : `${leftMath} = ${rightMath} or ${leftMath} = -(${rightMath})`;
+  const opposite = negateSide(right, makesMistake);
+  const cases = [right, opposite].map((side) => ({ left, right: side }));
+  const formatBothCases = (oppositeMath) => `${leftMath} = ${rightMath} or ${leftMath} = ${oppositeMath}`;
+  const distributedLine = formatBothCases(formatPolynomial(opposite));
+  const splitLine = right[1] === 0 ? distributedLine : formatBothCases(`-(${rightMath})`);
   const steps = [
     previousSteps,
     createEquivalentStep('split', splitLine),
-    createEquivalentStep('distribute', formatCases(cases)),
+    createEquivalentStep('distribute', distributedLine),
   ];
   const solveCases = cases.some(cancelsVariable) ? solveWithCancellation : solveEquationCases;
   return solveCases(steps, cases, makesMistake);

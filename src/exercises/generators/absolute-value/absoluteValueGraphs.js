@@ -17,10 +17,10 @@ function findSlope({ h, k }, [x, y], makesMistake) {
   const slope = createFraction(y - k, x - h);
   const rise = `(${y} - ${formatOperand(k)})`;
   const formatRun = (pointX) => `(${pointX} - ${formatOperand(h)})`;
-  const createSteps = (quotient, a) => ({
+  const createSteps = (quotient, a, pointX = x) => ({
     a,
     steps: [
-      createPremiseStep('slope', `a = ${quotient}`, { point: formatPoint(x, y) }),
+      createPremiseStep('slope', `a = ${quotient}`, { point: formatPoint(pointX, y) }),
       createEquivalentStep('evaluateSlope', formatMath`a = ${a}`),
     ],
   });
@@ -28,7 +28,8 @@ function findSlope({ h, k }, [x, y], makesMistake) {
     return createSteps(`${formatRun(x)}/${rise}`, slope.inverse());
   }
   if (makesMistake('useLeftArm', { context: slope.gt(0) ? 'up' : 'down' })) {
-    return createSteps(`${rise}/${formatRun(2 * h - x)}`, slope.neg());
+    const mirroredX = 2 * h - x;
+    return createSteps(`${rise}/${formatRun(mirroredX)}`, slope.neg(), mirroredX);
   }
   return createSteps(`${rise}/${formatRun(x)}`, slope);
 }

@@ -15,6 +15,7 @@ import {
   isStrict,
   mergeIntervals,
   reverseSymbol,
+  toggleEndpoints,
 } from '../../toolkit';
 import { formatCases } from './cases';
 import {
@@ -131,10 +132,6 @@ function solveIsolated(inequality, makesMistake) {
   if (bound.gt(0)) return (isLessThan(symbol) ? solveLessThan : solveGreaterThan)(inequality, makesMistake);
   const dependsOnX = holdsRelation(0, symbol, bound) !== holdsRelation(1, symbol, bound);
   return (dependsOnX ? solveZeroBound : solveByInspection)(inequality, makesMistake);
-}
-
-function toggleEndpoints({ from, to, isFromClosed, isToClosed }) {
-  return createInterval(from, to, !isFromClosed, !isToClosed);
 }
 
 function createConclusion(solutionIntervals, symbol, makesMistake) {
