@@ -12,16 +12,14 @@ import {
   getNumerator,
   multiplyPolynomials,
 } from '../../toolkit';
-import { createCandidateStep, formatFunction, formatZeroFactor, getDivisors, solveByDivision } from './zeros';
-
-/** A larger constant has too many divisors to test on paper. */
-const MAX_CONSTANT = 20;
-
-/** Returns the polynomial with coprime integer coefficients whose zeros are the rational numbers zeros. */
-function expandZeros(zeros) {
-  const fractions = zeros.map((zero) => createFraction(zero));
-  return multiplyPolynomials(...fractions.map((zero) => [getDenominator(zero), -getNumerator(zero)]));
-}
+import {
+  createSearchProblem,
+  expandZeros,
+  formatFunction,
+  formatZeroFactor,
+  getDivisors,
+  solveByDivision,
+} from './zeros';
 
 function createGivenZeroProblem(givenZero, otherZeros) {
   const polynomial = expandZeros([givenZero, ...otherZeros]);
@@ -29,19 +27,6 @@ function createGivenZeroProblem(givenZero, otherZeros) {
     prompt: createPrompt('findWithZero', formatFunction(polynomial), { zero: givenZero }),
     solve: (makesMistake) => solveByDivision(polynomial, [givenZero], makesMistake),
   };
-}
-
-/** The polynomial is quadratic times the factors of testedZeros, which the solution finds by testing candidates. */
-function createSearchProblem(testedZeros, quadratic) {
-  const polynomial = multiplyPolynomials(expandZeros(testedZeros), quadratic);
-  if (Math.abs(evaluatePolynomial(polynomial, 0)) > MAX_CONSTANT) return null;
-
-  function solve(makesMistake) {
-    const { steps, answer } = solveByDivision(polynomial, testedZeros, makesMistake);
-    return { steps: [createCandidateStep(polynomial, testedZeros[0]), steps], answer };
-  }
-
-  return { prompt: createPrompt('find', formatFunction(polynomial)), solve };
 }
 
 function drawFraction(random) {

@@ -9,19 +9,27 @@ import {
   createEquivalentStep,
   createFactStep,
   createFraction,
+  createPrompt,
   createRange,
+  evaluatePolynomial,
   formatAlternatives,
   formatMath,
   formatPolynomial,
   formatProduct,
   formatSolutionSet,
+  getDenominator,
   getGcd,
+  getNumerator,
   isInteger,
   isPerfectSquare,
+  multiplyPolynomials,
 } from '../../toolkit';
 import { divideByZeroFactor } from './syntheticTable';
 
 // The steps that find the zeros of f: split off known zeros until a quadratic is left, then solve that quadratic.
+
+/** A larger constant has too many divisors to test on paper. */
+const MAX_CONSTANT = 20;
 
 const getStepName = (name) => `advanced-polynomials:shared.steps.${name}`;
 export const getMistakeName = (name) => `advanced-polynomials:shared.mistakes.${name}`;
@@ -31,11 +39,17 @@ export const formatFunction = (polynomial) => `f(x) = ${formatPolynomial(polynom
 export const formatZeroFactor = (zero) => formatMath`x - ${zero}`;
 export const formatZeroProduct = (factors) => `${formatProduct(factors)} = 0`;
 
+/** Returns the polynomial with coprime integer coefficients whose zeros are the rational numbers zeros. */
+export function expandZeros(zeros) {
+  const fractions = zeros.map((zero) => createFraction(zero));
+  return multiplyPolynomials(...fractions.map((zero) => [getDenominator(zero), -getNumerator(zero)]));
+}
+
 export function getDivisors(integer) {
   return createRange(1, Math.abs(integer)).filter((divisor) => integer % divisor === 0);
 }
 
-/** Returns the distinct square roots of a nonzero integer, which are imaginary when it is negative. */
+/** Returns the two square roots of a nonzero integer, which are imaginary when it is negative. */
 export function getSquareRoots(radicand) {
   if (isPerfectSquare(radicand)) return [-Math.sqrt(radicand), Math.sqrt(radicand)];
   return createConjugateRoots(0, radicand, 1).roots;
@@ -47,7 +61,7 @@ function concludeWithZeros(steps, zeros, stepName = 'listZeros', values = {}) {
 }
 
 /** Returns the step that finds zero among the candidates of the rational zero theorem. */
-export function createCandidateStep(polynomial, zero) {
+function createCandidateStep(polynomial, zero) {
   const numerators = getDivisors(polynomial[polynomial.length - 1]).map((divisor) => `±${divisor}`);
   return createFactStep(getStepName('testCandidates'), formatMath`f(${zero}) = 0`, {
     numerators: numerators.join(', '),
@@ -143,4 +157,17 @@ export function solveByDivision(polynomial, rationalZeros, makesMistake) {
   }
   const { steps, answer } = solveFactoredEquation(factorZeros, remainingFactor, makesMistake);
   return { steps: [divisionSteps, steps], answer };
+}
+
+/** The polynomial is quadratic times the factors of testedZeros, which the solution finds by testing candidates. */
+export function createSearchProblem(testedZeros, quadratic) {
+  const polynomial = multiplyPolynomials(expandZeros(testedZeros), quadratic);
+  if (Math.abs(evaluatePolynomial(polynomial, 0)) > MAX_CONSTANT) return null;
+
+  function solve(makesMistake) {
+    const { steps, answer } = solveByDivision(polynomial, testedZeros, makesMistake);
+    return { steps: [createCandidateStep(polynomial, testedZeros[0]), steps], answer };
+  }
+
+  return { prompt: createPrompt('find', formatFunction(polynomial)), solve };
 }
