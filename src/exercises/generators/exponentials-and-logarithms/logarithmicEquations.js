@@ -13,7 +13,7 @@ import {
   multiplyPolynomials,
   subtractPolynomials,
 } from '../../toolkit';
-import { checkCandidates, createCheckStep, formatEquation } from './checkCandidates';
+import { checkArguments, createCheckStep, formatEquation } from './checkArguments';
 import statements from './logarithmicEquationsStatements';
 import { drawPower, formatLog, formatPower, getPower } from './powers';
 
@@ -36,7 +36,7 @@ function convertToPower(base, exponent, makesMistake) {
 /** Solves left = right after steps, and checks the result against equation. */
 function finishLinear({ equation, steps, left, right }, makesMistake) {
   const { steps: linearSteps, value } = solveLinear({ left, right }, makesMistake);
-  return value && checkCandidates({ equation, steps: [steps, linearSteps], candidates: [value] }, makesMistake);
+  return value && checkArguments({ equation, steps: [steps, linearSteps], candidates: [value] }, makesMistake);
 }
 
 /** Multiplies by denominator, which leaves numerator = multiplier * binomial, and solves that linear equation. */
@@ -207,7 +207,7 @@ function createSumProblem({ base, exponent }, solution, factor) {
       createEquivalentStep('standardForm', `${formatPolynomial(quadratic)} = 0`, { value }),
       factoring.steps,
     ];
-    return checkCandidates({ equation, steps, candidates: factoring.roots }, makesMistake);
+    return checkArguments({ equation, steps, candidates: factoring.roots }, makesMistake);
   });
 }
 
