@@ -1,1 +1,9 @@
-export default {};
+import { readPrompt } from './readPrompt';
+
+export default {
+  'simplify-radicals': readPrompt,
+  'radical-operations': readPrompt,
+  'rationalize-denominators': readPrompt,
+  'rational-exponents': readPrompt,
+  'radical-equations': readPrompt,
+};
