@@ -9,6 +9,7 @@ import {
   getVariables,
   hasImaginaryUnit,
   isChain,
+  isConstruct,
   isExpression,
   isStatement,
   toNode,
@@ -72,6 +73,10 @@ function matchesStatement(node, problem) {
 }
 
 export function matchesAnswerNode(node, problem) {
+  // The bar of an augmented matrix is not part of its value.
+  if (problem.item.answerKind === 'matrix' && isConstruct(node, 'augmented') && node.args.length === 1) {
+    return matchesAnswerNode(node.args[0], problem);
+  }
   const isValueChoice = problem.item.answerKind === 'choice' && isExpression(node);
   if (problem.hasValueAnswer || isValueChoice) return isExpression(node) && matchesValue(node, problem);
   return matchesStatement(node, problem);
