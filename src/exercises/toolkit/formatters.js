@@ -11,6 +11,11 @@ export function formatOperand(value) {
   return Number(value) < 0 ? formatMath`(${value})` : formatValue(value);
 }
 
+/** Formats a subtraction that shows both operands, even a 0, with a negative subtrahend in brackets. */
+export function formatDifference(minuend, subtrahend) {
+  return `${formatValue(minuend)} - ${formatOperand(subtrahend)}`;
+}
+
 /** Adds terms, leaving out those that are 0. */
 export function formatSum(terms) {
   const nonzeroTerms = terms.filter((term) => term !== '0');
