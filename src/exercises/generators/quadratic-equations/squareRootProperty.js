@@ -98,10 +98,7 @@ export default {
       const radicand = random.drawInteger(3, 20) ** 2;
       return createProblem({ radicand, constant: random.drawBoolean(0.3) ? -radicand : 0 });
     },
-    (random) =>
-      random.drawBoolean(0.3)
-        ? createProblem({ radicand: random.drawMember(NONSQUARE_RADICANDS) })
-        : createProblem({ radicand: random.drawInteger(3, 9) ** 2, coefficient: random.drawSigned(2, 5) }),
+    (random) => createProblem({ radicand: drawRadicand(random), coefficient: random.drawSigned(2, 5) }),
     (random) =>
       createProblem({
         radicand: random.drawBoolean(0.15) ? -(random.drawInteger(2, 5) ** 2) : drawRadicand(random),
