@@ -16,3 +16,9 @@ test('charts the last interval as negative when the leading coefficient is negat
   const { steps } = solveInequality([createFactor([1, 0]), createFactor([-1, 5])], '>');
   expect(steps.find((step) => step.figure?.type === 'signChart').figure.signs).toEqual(['-', '+', '-']);
 });
+
+test('omits only the isolated solution when that mistake is made', () => {
+  const factors = [createFactor([1, 3], { power: 2 }), createFactor([1, -1])];
+  const makesMistake = (name) => name === 'signChart:mistakes.omitIsolatedValue';
+  expect(solveBySignChart({ factors, symbol: '>=' }, makesMistake).answer).toBe('[1, inf)');
+});

@@ -37,7 +37,7 @@ export function createErrorFields(request) {
       cards: steps.map((step) => createCard(step, needsSentences(steps))),
       expected: errorStepIndex,
       errorStepIndex,
-      correction: createCard(correctStep, needsSentences(steps)),
+      correction: createCard(correctStep, needsSentences([...steps, correctStep])),
       explanation,
     };
   });

@@ -78,11 +78,11 @@ export function getBoundaries(factors) {
   return zeros
     .filter((zero, index) => Number(zero) !== Number(zeros[index - 1]))
     .map((value) => {
-      const owners = factors.filter((factor) => factor.zeros.some((zero) => Number(zero) === Number(value)));
+      const vanishingFactors = factors.filter((factor) => factor.zeros.some((zero) => Number(zero) === Number(value)));
       return {
         value,
-        changesSign: owners.filter((factor) => factor.power % 2 === 1).length % 2 === 1,
-        isUndefined: owners.some((factor) => factor.isDenominator),
+        changesSign: vanishingFactors.filter((factor) => factor.power % 2 === 1).length % 2 === 1,
+        isUndefined: vanishingFactors.some((factor) => factor.isDenominator),
       };
     });
 }
@@ -156,26 +156,50 @@ export function createIntervalConclusion(intervals, context) {
   return createConclusionStep('signChart:steps.conclude', formatIntervals(intervals), { context }, { figure });
 }
 
+function describeEndpoints(boundaries, isIncluded) {
+  if (!boundaries.some(isIncluded)) return 'strict';
+  return boundaries.every(isIncluded) ? 'inclusive' : 'undefined';
+}
+
+/** Returns intervals, without the one that holds a single value if the learner overlooks it. */
+function chooseListedIntervals(intervals, makesMistake) {
+  const isolated = intervals.length > 1 && intervals.find(({ from, to }) => Number(from) === Number(to));
+  if (!isolated) return intervals;
+  const values = { value: isolated.from, set: formatIntervals([isolated]) };
+  const omitsValue = makesMistake('signChart:mistakes.omitIsolatedValue', values);
+  return omitsValue ? intervals.filter((interval) => interval !== isolated) : intervals;
+}
+
 function concludeFromChart({ boundaries, selected, isIncluded }, symbol, makesMistake) {
   const strictness = isStrict(symbol) ? 'strict' : 'inclusive';
   const togglesZeros = makesMistake('signChart:mistakes.toggleZeros', { symbol, context: strictness });
   const isListed = (boundary) => (togglesZeros && !boundary.isUndefined ? isStrict(symbol) : isIncluded(boundary));
-  const hasPole = !isStrict(symbol) && boundaries.some((boundary) => boundary.isUndefined);
-  return createIntervalConclusion(selectIntervals(boundaries, selected, isListed), hasPole ? 'undefined' : strictness);
+  const intervals = chooseListedIntervals(selectIntervals(boundaries, selected, isListed), makesMistake);
+  return createIntervalConclusion(intervals, describeEndpoints(boundaries, isListed));
 }
 
-/** Solves inequality once the caller has shown its boundaries. Returns steps and answer. */
+function describeSelection(intervals, selectsNegative, symbol) {
+  if (intervals.length === 0) return 'empty';
+  const sign = selectsNegative ? 'negative' : 'positive';
+  return isStrict(symbol) ? sign : `${sign}OrZero`;
+}
+
+/**
+ * Solves inequality once the caller has shown its boundaries. Returns steps and answer.
+ * After a mistake, each sentence describes the mistaken choice, so that no Find error card contradicts its own line.
+ */
 export function readSignChart({ factors, symbol }, makesMistake, boundaries = getBoundaries(factors)) {
   const { sign, step: testStep } = testLastInterval(factors, boundaries, makesMistake);
   const evenBoundary = boundaries.find((boundary) => !boundary.changesSign);
   const alternates =
     evenBoundary && makesMistake('signChart:mistakes.alternateAtSquare', { value: evenBoundary.value });
-  const signs = getIntervalSigns(alternates ? boundaries.map(() => ({ changesSign: true })) : boundaries, sign);
+  const signChanges = alternates ? boundaries.map(() => ({ changesSign: true })) : boundaries;
+  const signs = getIntervalSigns(signChanges, sign);
 
-  const requiredSign = isLessThan(symbol) ? -1 : 1;
-  const context = requiredSign < 0 ? 'negative' : 'positive';
+  const context = isLessThan(symbol) ? 'negative' : 'positive';
   const selectsOpposite = makesMistake('signChart:mistakes.selectOppositeSign', { symbol, context });
-  const selected = signs.map((intervalSign) => (intervalSign === requiredSign) !== selectsOpposite);
+  const selectsNegative = isLessThan(symbol) !== selectsOpposite;
+  const selected = signs.map((intervalSign) => intervalSign === (selectsNegative ? -1 : 1));
 
   const pole = boundaries.find((boundary) => boundary.isUndefined);
   const includesPoles =
@@ -183,10 +207,11 @@ export function readSignChart({ factors, symbol }, makesMistake, boundaries = ge
   const isIncluded = (boundary) => !isStrict(symbol) && (!boundary.isUndefined || Boolean(includesPoles));
 
   const chart = { factors, boundaries, signs, selected, isIncluded };
+  const intervals = selectIntervals(boundaries, selected, isIncluded);
   const chartStep = createEquivalentStep(
     'signChart:steps.readChart',
-    formatInequalities(selectIntervals(boundaries, selected, isIncluded)),
-    { signChanges: describeSignChanges(boundaries), context: isStrict(symbol) ? context : `${context}OrZero` },
+    formatInequalities(intervals),
+    { signChanges: describeSignChanges(signChanges), context: describeSelection(intervals, selectsNegative, symbol) },
     { figure: createChart(chart) },
   );
   const conclusion = concludeFromChart(chart, symbol, makesMistake);

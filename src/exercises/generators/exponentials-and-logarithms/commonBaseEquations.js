@@ -94,6 +94,7 @@ function createTwoBasesProblem(base, [leftDegree, rightDegree], constant) {
 
 /** base^x * (base^degree)^(x + constant) = base^valueDegree, with the second base and the right side evaluated. */
 function createProductProblem({ base, degree, constant, valueDegree }) {
+  if (degree === valueDegree) return null;
   const value = getPower(base, valueDegree);
   const equation = formatMath`${base}^x * ${formatExponential(base ** degree, [1, constant])} = ${value}`;
 

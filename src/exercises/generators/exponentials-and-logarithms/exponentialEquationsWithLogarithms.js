@@ -1,7 +1,9 @@
 import { solveByFactoring } from '../../steps/quadratic';
 import {
   createEquivalentStep,
+  createFactStep,
   createFraction,
+  createPremiseStep,
   createPrompt,
   expandRoots,
   formatAlternatives,
@@ -11,6 +13,7 @@ import {
   getGcd,
   isInteger,
 } from '../../toolkit';
+import { describeConstant } from './describeConstant';
 import statements from './exponentialEquationsWithLogarithmsStatements';
 import { formatLog, formatPower } from './powers';
 
@@ -50,10 +53,6 @@ function createSingleProblem(base, constant, value) {
   }
 
   return { prompt: createPrompt('solve', `${power} = ${value}`), solve };
-}
-
-function describeConstant(constant) {
-  return { constant: Math.abs(constant), context: constant > 0 ? 'subtract' : 'add' };
 }
 
 /** Solves e^(rate x) = value after steps. */
@@ -158,13 +157,11 @@ function createQuadraticProblem(trueRoots) {
     const solutions = undoPowers(roots, makesMistake);
     if (solutions.length === 0) return null;
     const steps = [
-      createEquivalentStep('substitute', `${formatPolynomial(quadratic, 'u')} = 0`),
+      createPremiseStep('substitute', `${formatPolynomial(quadratic, 'u')} = 0`),
       factoringSteps,
       createEquivalentStep('substituteBack', formatAlternatives(roots, 'e^x')),
-      createEquivalentStep('undoPowers', formatAlternatives(solutions), {
-        value: roots[0],
-        context: roots[0].lt(0) ? 'negative' : undefined,
-      }),
+      roots[0].lt(0) && createFactStep('rejectNegativeRoot', 'e^x > 0', { value: roots[0] }, { isAside: true }),
+      createEquivalentStep('undoPowers', formatAlternatives(solutions)),
     ];
     return createSolution(steps, solutions);
   }

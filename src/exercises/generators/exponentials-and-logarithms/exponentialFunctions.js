@@ -11,6 +11,7 @@ import {
   formatValue,
   isInteger,
 } from '../../toolkit';
+import { describeConstant } from './describeConstant';
 import statements from './exponentialFunctionsStatements';
 import { drawPower, getPower } from './powers';
 
@@ -116,7 +117,7 @@ function solveFromIntercept(a, product, makesMistake) {
   const steps = [
     createPremiseStep('readIntercept', `a = ${a}`),
     createPremiseStep('substituteOne', `${a}b = ${product}`),
-    createEquivalentStep('solveForBase', formatMath`b = ${b}`),
+    createEquivalentStep('solveForBase', formatMath`b = ${b}`, { a }),
   ];
   return writeFormula({ steps, a, b }, makesMistake);
 }
@@ -170,10 +171,10 @@ function createShiftedGraphProblem(a, b, k) {
     const steps = [
       createPremiseStep('readAsymptote', `k = ${k}`),
       createPremiseStep('readShiftedIntercept', formatMath`a + ${k} = ${intercept}`),
-      createEquivalentStep('undoShift', `a = ${foundA}`),
-      createPremiseStep('substituteOne', formatMath`${foundA}b + ${k} = ${secondValue}`),
-      createEquivalentStep('undoShift', formatMath`${foundA}b = ${formatValue(product)}`),
-      createEquivalentStep('solveForBase', formatMath`b = ${foundB}`),
+      createEquivalentStep('undoShift', `a = ${foundA}`, describeConstant(k)),
+      createPremiseStep('substituteOne', formatMath`${foundA}b + ${k} = ${secondValue}`, { context: 'shifted' }),
+      createEquivalentStep('undoShift', formatMath`${foundA}b = ${formatValue(product)}`, describeConstant(k)),
+      createEquivalentStep('solveForBase', formatMath`b = ${foundB}`, { a: foundA }),
     ];
     return writeFormula({ steps, a: foundA, b: foundB, k }, makesMistake);
   }

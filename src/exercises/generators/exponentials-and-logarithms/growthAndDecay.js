@@ -34,13 +34,14 @@ const DECLINE_SITUATIONS = [
 /** Returns the factor that changes an amount by percent, as a Fraction. */
 const getFactor = (percent) => createFraction(100 + percent, 100);
 
-/** Completes steps by evaluating initial * factor^count. toNotation converts a Fraction for display. */
-function evaluateModel({ steps, initial, factor, count, toNotation = (value) => value }, makesMistake) {
+/** Completes steps by evaluating initial * factor^count. isDecimal selects decimal factors and an amount in cents. */
+function evaluateModel({ steps, initial, factor, count, isDecimal = false }, makesMistake) {
+  const toNotation = (value) => (isDecimal ? Number(value) : value);
   const values = { power: formatPower(toNotation(factor), count) };
   const power = factor.gt(1) && makesMistake('multiplyByExponent', values) ? factor.mul(count) : factor.pow(count);
   const amount = power.mul(initial);
   if (!isInteger(amount.mul(100))) return null;
-  const answer = formatValue(Number(amount));
+  const answer = isDecimal && !isInteger(amount) ? Number(amount).toFixed(2) : formatValue(Number(amount));
   const lastSteps = [
     createEquivalentStep('evaluatePower', `A = ${initial}(${formatValue(toNotation(power))})`),
     createEquivalentStep('multiply', `A = ${answer}`),
@@ -97,7 +98,7 @@ function solvePercentModel({ stepName, stepValues, initial, percent, count, fact
     createPremiseStep(stepName, formatModel(initial, factorMath, count), stepValues),
     createEquivalentStep('simplifyFactor', formatModel(initial, Number(factor), count)),
   ];
-  return evaluateModel({ steps, initial, factor, count, toNotation: Number }, makesMistake);
+  return evaluateModel({ steps, initial, factor, count, isDecimal: true }, makesMistake);
 }
 
 function createInterestProblem({ name, periodsPerYear }, initial, periodRate) {
@@ -130,6 +131,8 @@ function createDeclineProblem({ name, initial, rate, time }) {
     else if (makesMistake('growForDecline', values)) [percent, factorMath] = [rate, formatMath`1 + ${rate / 100}`];
     const count = countPeriods(time, makesMistake);
     const stepValues = { rate };
+    // A fractional amount would reveal a distractor, since the answer is an integer.
+    if (!isInteger(getFactor(percent).pow(count).mul(initial))) return null;
     return solvePercentModel(
       { stepName: 'writeDeclineModel', stepValues, initial, percent, count, factorMath },
       makesMistake,
@@ -193,14 +196,10 @@ export default {
     },
     (random) => {
       const { name, unit, rates } = random.drawMember(DECLINE_SITUATIONS);
-      const [initial, rate, time] = [
-        unit * random.drawInteger(2, 9),
-        random.drawMember(rates),
-        random.drawInteger(2, 3),
-      ];
-      return isInteger(getFactor(-rate).pow(time).mul(initial))
-        ? createDeclineProblem({ name, initial, rate, time })
-        : null;
+      const rate = random.drawMember(rates);
+      // The cube of a factor with two decimals is not workable on paper.
+      const time = rate % 10 === 0 ? random.drawInteger(2, 3) : 2;
+      return createDeclineProblem({ name, initial: unit * random.drawInteger(2, 9), rate, time });
     },
     (random) => {
       const laterCount = random.drawInteger(2, 3);

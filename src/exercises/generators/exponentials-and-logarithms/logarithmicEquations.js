@@ -1,3 +1,4 @@
+import { findCandidates } from '../../steps/candidates';
 import { solveLinear } from '../../steps/linear';
 import { getDiscriminant, solveByFactoring } from '../../steps/quadratic';
 import {
@@ -14,6 +15,7 @@ import {
   subtractPolynomials,
 } from '../../toolkit';
 import { checkArguments, createCheckStep, formatEquation } from './checkArguments';
+import { describeConstant } from './describeConstant';
 import statements from './logarithmicEquationsStatements';
 import { drawPower, formatLog, formatPower, getPower } from './powers';
 
@@ -35,8 +37,10 @@ function convertToPower(base, exponent, makesMistake) {
 
 /** Solves left = right after steps, and checks the result against equation. */
 function finishLinear({ equation, steps, left, right }, makesMistake) {
-  const { steps: linearSteps, value } = solveLinear({ left, right }, makesMistake);
-  return value && checkArguments({ equation, steps: [steps, linearSteps], candidates: [value] }, makesMistake);
+  const linear = findCandidates([left, right], makesMistake);
+  return (
+    linear && checkArguments({ equation, steps: [steps, linear.steps], candidates: linear.candidates }, makesMistake)
+  );
 }
 
 /** Multiplies by denominator, which leaves numerator = multiplier * binomial, and solves that linear equation. */
@@ -99,10 +103,11 @@ function createIsolationProblem({ base, exponent, coefficient, constant }) {
     const { power, value } = convertToPower(base, quotient, makesMistake);
     const solution = quotient < 0 && makesMistake('negatePower', { power, value }) ? value.inverse().neg() : value;
     const steps = [
-      createEquivalentStep('moveConstant', formatMath`${coefficient}${logarithm} = ${difference}`, {
-        constant: Math.abs(constant),
-        context: constant > 0 ? 'subtract' : 'add',
-      }),
+      createEquivalentStep(
+        'moveConstant',
+        formatMath`${coefficient}${logarithm} = ${difference}`,
+        describeConstant(constant),
+      ),
       createEquivalentStep('divide', `${logarithm} = ${quotient}`, { coefficient }),
       createEquivalentStep('exponentialForm', `x = ${power}`, { base, exponent: quotient }),
       createEquivalentStep('evaluatePower', formatMath`x = ${solution}`, { power, value }),

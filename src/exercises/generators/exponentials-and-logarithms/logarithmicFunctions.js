@@ -19,7 +19,7 @@ import { formatLog } from './powers';
 
 const BASES = [2, 3, 5, 10, 'e'];
 
-function conclude(steps, intervals, name = 'conclude') {
+function concludeDomain(steps, intervals, name = 'conclude') {
   const answer = formatIntervals(intervals);
   if (answer === '{}') return null;
   return { steps: [steps, createConclusionStep(name, answer, {}, { figure: createNumberLine(intervals) })], answer };
@@ -39,8 +39,8 @@ function createGraphProblem({ base, h, k, direction }) {
   const points = [1, base].map((distance, index) => ({ x: h + direction * distance, y: k + index }));
   const [first, second] = points.map(({ x, y }) => formatPoint(x, y));
   const context = direction > 0 ? 'right' : 'left';
-  const xs = [0, h, h + 5 * direction];
-  const center = Math.round((Math.min(...xs) + Math.max(...xs)) / 2);
+  const visibleInputs = [0, h, h + 5 * direction];
+  const center = Math.round((Math.min(...visibleInputs) + Math.max(...visibleInputs)) / 2);
   const figure = {
     type: 'graph',
     description: createMessage('graph', { h, first, second }),
@@ -64,14 +64,14 @@ function createGraphProblem({ base, h, k, direction }) {
   };
 
   function solve(makesMistake) {
-    if (makesMistake('giveRange')) return conclude([], [ALL_REALS]);
+    if (makesMistake('giveRange')) return concludeDomain([], [ALL_REALS]);
     const strictSymbol = direction > 0 ? '>' : '<';
     let [symbol, boundary] = [strictSymbol, h];
     if (makesMistake('assumePositive', { h })) [symbol, boundary] = ['>', 0];
     else if (makesMistake('startAtPoint', { point: first })) boundary = points[0].x;
     else if (makesMistake('includeAsymptote', { h })) symbol = `${strictSymbol}=`;
     const step = createEquivalentStep('readAsymptote', `x ${symbol} ${boundary}`, { h, context });
-    return conclude(step, [createRay(symbol, boundary)]);
+    return concludeDomain(step, [createRay(symbol, boundary)]);
   }
 
   return { prompt: createPrompt('fromGraph'), figure, solve };
@@ -82,13 +82,13 @@ function createLinearProblem(base, [a, b], k) {
   const argument = formatArgument([a, b]);
 
   function solve(makesMistake) {
-    if (makesMistake('testVariableOnly', { argument })) return conclude([], [createRay('>', 0)]);
+    if (makesMistake('testVariableOnly', { argument })) return concludeDomain([], [createRay('>', 0)]);
     const movesDomain = makesMistake('useVerticalShift', { k });
     const symbol = chooseSymbol(makesMistake);
     const condition = movesDomain ? [a, b + k] : [a, b];
     const linear = solveLinear(createInequality(condition, symbol), makesMistake);
     const step = createEquivalentStep('requirePositive', `${formatArgument(condition)} ${symbol} 0`, { k });
-    return conclude([step, linear.steps], [createRay(linear.symbol, linear.value)]);
+    return concludeDomain([step, linear.steps], [createRay(linear.symbol, linear.value)]);
   }
 
   return { prompt: createPrompt('fromFormula', formatMath`f(x) = ${formatLog(base, argument)} + ${k}`), solve };
@@ -109,7 +109,7 @@ function createQuadraticProblem(base, bound, isInside) {
     ];
     if (makesMistake('omitAbsoluteValue', { bound })) {
       const step = createEquivalentStep('takeSquareRoot', `x ${symbol} ${foundBound}`);
-      return conclude([steps, step], [createRay(symbol, foundBound)]);
+      return concludeDomain([steps, step], [createRay(symbol, foundBound)]);
     }
     const foundSymbol = makesMistake('swapRegions', { argument }) ? reverseSymbol(symbol) : symbol;
     const [lower, upper] = [createRay(reverseSymbol(foundSymbol), -foundBound), createRay(foundSymbol, foundBound)];
@@ -121,7 +121,7 @@ function createQuadraticProblem(base, bound, isInside) {
       createEquivalentStep('takeSquareRoot', `|x| ${symbol} ${foundBound}`),
       createEquivalentStep('removeBars', cases, { bound, context: isInside ? 'inside' : 'outside' }),
     ];
-    return conclude([steps, rootSteps], isBetween ? intersectIntervals([lower], [upper]) : [lower, upper]);
+    return concludeDomain([steps, rootSteps], isBetween ? intersectIntervals([lower], [upper]) : [lower, upper]);
   }
 
   return { prompt: createPrompt('fromFormula', `f(x) = ${formatLog(base, argument)}`), solve };
@@ -144,7 +144,7 @@ function createTwoLogarithmsProblem(base, linearArguments, operator) {
       ? rays.flat()
       : rays.reduce((first, second) => intersectIntervals(first, second));
     const math = conditions.map((argument) => `${formatArgument(argument)} ${symbol} 0`).join(' and ');
-    return conclude([createEquivalentStep('requireBothPositive', math), steps], intervals, 'intersect');
+    return concludeDomain([createEquivalentStep('requireBothPositive', math), steps], intervals, 'intersect');
   }
 
   const formula = argumentLines.map((argument) => formatLog(base, argument)).join(` ${operator} `);

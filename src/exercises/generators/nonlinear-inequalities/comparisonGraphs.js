@@ -14,7 +14,7 @@ import {
 // slope * x + intercept. roots ascend, and a repeated root is a point where the curve touches the line.
 
 const MAX_COORDINATE = 7;
-const MAX_HUMP_HEIGHT = 5;
+const MAX_EXTREMUM_HEIGHT = 5;
 
 export const getLineHeight = ({ slope, intercept }, x) => Number(slope) * x + intercept;
 
@@ -94,12 +94,12 @@ export function drawParabola(random, intercept = 0) {
   return fitsFrame(comparison) ? comparison : drawParabola(random, intercept);
 }
 
-/** Returns the cubic with roots, scaled so that its humps stay inside the frame. sign is that of its leading term. */
+/** Returns the cubic with roots, scaled so that its local extrema stay inside the frame. sign is that of its leading term. */
 function createCubic(roots, sign) {
   const monic = { roots, scale: 1, slope: 0, intercept: 0 };
   const samples = Array.from({ length: 20 }, (_, index) => roots[0] + (index * (roots[2] - roots[0])) / 20);
-  const humpHeight = Math.max(...samples.map((x) => Math.abs(getCurveHeight(monic, x))));
-  return { ...monic, scale: createFraction(sign, Math.ceil(humpHeight / MAX_HUMP_HEIGHT)) };
+  const extremumHeight = Math.max(...samples.map((x) => Math.abs(getCurveHeight(monic, x))));
+  return { ...monic, scale: createFraction(sign, Math.ceil(extremumHeight / MAX_EXTREMUM_HEIGHT)) };
 }
 
 export function drawCrossingCubic(random) {

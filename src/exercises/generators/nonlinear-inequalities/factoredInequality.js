@@ -8,6 +8,7 @@ import {
   getNumerator,
   INEQUALITY_SYMBOLS,
   multiplyPolynomials,
+  sortAscending,
 } from '../../toolkit';
 
 export const SHARED_STEPS = 'nonlinear-inequalities:shared.steps';
@@ -15,8 +16,14 @@ export const SHARED_MISTAKES = 'nonlinear-inequalities:shared.mistakes';
 
 export const drawSymbol = (random) => random.drawMember(INEQUALITY_SYMBOLS);
 export const formatFactored = ({ factors, symbol }) => `${formatFactors(factors)} ${symbol} 0`;
-export const createSolvePrompt = (inequality) =>
-  createPrompt('nonlinear-inequalities:shared.prompts.solve', inequality);
+export const drawSortedRoots = (random, count) => sortAscending(random.drawDistinct(count, -8, 8, [0]));
+
+/**
+ * context adds a notation hint: 'exact' for irrational endpoints, 'isolated' for a single value. A difficulty shows its
+ * hint in every prompt, so that the hint does not reveal the answer.
+ */
+export const createSolvePrompt = (inequality, context) =>
+  createPrompt('nonlinear-inequalities:shared.prompts.solve', inequality, { context });
 
 /** Returns the linear factor with integer coefficients that is zero at root. options are those of createFactor. */
 export function createRootFactor(root, options) {

@@ -32,6 +32,7 @@ import {
 import { createRootFactor, drawSymbol } from './factoredInequality';
 import statements from './inequalitiesFromGraphsStatements';
 
+const getSide = (symbol) => (isLessThan(symbol) ? 'below' : 'above');
 const formatRightSide = (comparison) => (hasSlantedLine(comparison) ? 'g(x)' : String(comparison.intercept));
 
 /** Returns the message that names what the graph of f is compared with. */
@@ -45,7 +46,7 @@ function describeLine(comparison) {
 function misreadGraph(comparison, symbol, makesMistake) {
   const { scale, intercept } = comparison;
   if (hasSlantedLine(comparison)) return null;
-  const context = isLessThan(symbol) ? 'below' : 'above';
+  const context = getSide(symbol);
   if (!isParabolaAgainstLevel(comparison)) {
     return makesMistake('readSignOfX', { context }) ? [createRay(symbol, 0)] : null;
   }
@@ -58,15 +59,13 @@ function misreadGraph(comparison, symbol, makesMistake) {
   return [createRay(opensUp ? symbol : reverseSymbol(symbol), vertexX)];
 }
 
-/** Returns which of the intervals between boundaries solve the inequality. */
-function selectSides(comparison, boundaries, symbol, makesMistake) {
-  const line = describeLine(comparison);
+/** Returns, for each interval between boundaries, whether f is on side, 'above' or 'below', of its line. */
+function selectSides(comparison, boundaries, side, makesMistake) {
   const touchPoint = boundaries.find((boundary) => !boundary.changesSign);
   const crosses = touchPoint && makesMistake('crossAtTouchPoint', { value: touchPoint.value });
   const crossings = crosses ? boundaries.map(() => ({ changesSign: true })) : boundaries;
   const signs = getIntervalSigns(crossings, Math.sign(Number(comparison.scale)));
-  const swapsSides = makesMistake('swapSides', { line, context: isLessThan(symbol) ? 'below' : 'above' });
-  return signs.map((sign) => (sign < 0 === isLessThan(symbol)) !== swapsSides);
+  return signs.map((sign) => sign === (side === 'below' ? -1 : 1));
 }
 
 /** Returns graph with the parts of f over intervals in color and the rest in grey. */
@@ -89,19 +88,22 @@ function createProblem(comparison, symbol) {
   const rightSide = formatRightSide(comparison);
   const line = describeLine(comparison);
   const strictness = isStrict(symbol) ? 'strict' : 'inclusive';
-  const side = isLessThan(symbol) ? 'below' : 'above';
+  const hasTouchPoint = new Set(comparison.roots).size < comparison.roots.length;
 
   function solve(makesMistake) {
     const readsHeights = hasSlantedLine(comparison) && makesMistake('readHeights');
     const roots = comparison.roots.map((x) => (readsHeights ? getLineHeight(comparison, x) : x));
     const boundaries = getBoundaries(sortAscending(roots).map((root) => createRootFactor(root)));
     const misreading = misreadGraph(comparison, symbol, makesMistake);
-    const selected = selectSides(comparison, boundaries, symbol, makesMistake);
+    const swapsSides = makesMistake('swapSides', { line, context: getSide(symbol) });
+    const side = getSide(swapsSides ? reverseSymbol(symbol) : symbol);
+    const selected = selectSides(comparison, boundaries, side, makesMistake);
     const parts = misreading ?? selectIntervals(boundaries, selected, () => !isStrict(symbol));
     const intervals = parts.length > 1 && makesMistake('omitInterval', { line }) ? parts.slice(1) : parts;
     const togglesEndpoints = !misreading && makesMistake('toggleEndpoints', { symbol, line, context: strictness });
     const finalIntervals = togglesEndpoints ? selectIntervals(boundaries, selected, () => isStrict(symbol)) : intervals;
-    const conclusion = createIntervalConclusion(finalIntervals, `${strictness}Graph`);
+    const excludesEndpoints = isStrict(symbol) !== togglesEndpoints;
+    const conclusion = createIntervalConclusion(finalIntervals, excludesEndpoints ? 'strictGraph' : 'inclusiveGraph');
     const inputs = formatValueList(boundaries.map(({ value }) => value));
     const steps = [
       createFactStep('findCommonPoints', `f(x) = ${rightSide} => ${inputs}`, { line }),
@@ -116,7 +118,8 @@ function createProblem(comparison, symbol) {
     return { steps, answer: conclusion.math };
   }
 
-  return { prompt: createPrompt('solve', `f(x) ${symbol} ${rightSide}`), figure, solve };
+  const context = hasTouchPoint ? 'isolated' : undefined;
+  return { prompt: createPrompt('solve', `f(x) ${symbol} ${rightSide}`, { context }), figure, solve };
 }
 
 export default {

@@ -5,11 +5,11 @@ import {
   createEquivalentStep,
   formatMath,
   formatPolynomial,
-  sortAscending,
 } from '../../toolkit';
 import {
   createRootFactor,
   createSolvePrompt,
+  drawSortedRoots,
   drawSymbol,
   expandRationalRoots,
   factorQuadratic,
@@ -23,8 +23,9 @@ import {
 const createReversedFactor = (root) => createFactor([-1, root]);
 
 function createFactoredProblem(factors, symbol) {
+  const hasSquare = factors.some(({ power }) => power === 2);
   return {
-    prompt: createSolvePrompt(formatFactored({ factors, symbol })),
+    prompt: createSolvePrompt(formatFactored({ factors, symbol }), hasSquare ? 'isolated' : undefined),
     solve: (makesMistake) => solveBySignChart({ factors, symbol }, makesMistake),
   };
 }
@@ -115,8 +116,6 @@ function drawGroupingProblem(random) {
   const constant = (random.drawBoolean(0.25) ? 1 : -1) * squareRoot ** 2;
   return createGroupingProblem(magnitude * random.drawSign(), constant, drawSymbol(random));
 }
-
-const drawSortedRoots = (random, count) => sortAscending(random.drawDistinct(count, -7, 7, [0]));
 
 export default {
   variables: ['x'],

@@ -14,12 +14,13 @@ import { prependSteps } from './factoredInequality';
 
 // These functions solve x^2 + bx + c (symbol) 0 when the trinomial does not factor over the integers.
 
-function solveWithoutZeros([, , c], symbol, makesMistake) {
+function solveWithoutZeros([, b, c], symbol, makesMistake) {
   const isAlwaysTrue = !isLessThan(symbol);
   const swapsOutcome = makesMistake(isAlwaysTrue ? 'noZerosMeansNone' : 'noZerosMeansAll');
   const intervals = isAlwaysTrue === swapsOutcome ? [] : [ALL_REALS];
-  const conclusion = createIntervalConclusion(intervals, isAlwaysTrue ? 'always' : 'never');
-  return { steps: [createFactStep('testWithoutZeros', `x = 0 => ${c} > 0`), conclusion], answer: conclusion.math };
+  const conclusion = createIntervalConclusion(intervals, intervals.length > 0 ? 'always' : 'never');
+  const testStep = createFactStep('testWithoutZeros', formatMath`x = 0 => (0)^2 + ${b}(0) + ${c} = ${c} > 0`);
+  return { steps: [testStep, conclusion], answer: conclusion.math };
 }
 
 function getZeros(offset, discriminant) {

@@ -9,11 +9,11 @@ import {
   formatPolynomial,
   isPerfectSquare,
   reverseSymbol,
-  sortAscending,
 } from '../../toolkit';
 import {
   createRootFactor,
   createSolvePrompt,
+  drawSortedRoots,
   drawSymbol,
   expandRationalRoots,
   factorQuadratic,
@@ -57,9 +57,9 @@ function createFactoredProblem(roots, symbol) {
   };
 }
 
-function createStandardProblem(roots, symbol) {
+function createStandardProblem(roots, symbol, promptContext) {
   return {
-    prompt: createSolvePrompt(formatStandard(expandRationalRoots(roots), symbol)),
+    prompt: createSolvePrompt(formatStandard(expandRationalRoots(roots), symbol), promptContext),
     solve: (makesMistake) => solveByFactoring(roots, symbol, makesMistake),
   };
 }
@@ -85,7 +85,7 @@ function createRearrangedProblem(roots, symbol) {
 function createZeroFreeProblem(center, height, symbol) {
   const polynomial = [1, -2 * center, center * center + height];
   return {
-    prompt: createSolvePrompt(formatStandard(polynomial, symbol)),
+    prompt: createSolvePrompt(formatStandard(polynomial, symbol), 'isolated'),
     solve: (makesMistake) => solveByDiscriminant(polynomial, symbol, makesMistake),
   };
 }
@@ -105,7 +105,7 @@ function createIrrationalProblem(center, radicand, symbol) {
     return prependSteps(steps, solveByDiscriminant(polynomial, nextSymbol, makesMistake));
   }
 
-  return { prompt: createSolvePrompt(formatMath`${2 * center}x - x^2 ${symbol} ${c}`), solve };
+  return { prompt: createSolvePrompt(formatMath`${2 * center}x - x^2 ${symbol} ${c}`, 'exact'), solve };
 }
 
 /** Draws one of the cases that exams set: a leading coefficient above 1, a double root or no real root. */
@@ -114,14 +114,10 @@ function drawSpecialProblem(random) {
   const root = random.drawSigned(1, 6);
   const fraction = createFraction(random.drawMember(['1/2', '3/2', '5/2', '1/3', '2/3', '4/3'])).mul(random.drawSign());
   return random.drawMember([
-    () => createStandardProblem([fraction, root], symbol),
-    () => createStandardProblem([root, root], symbol),
+    () => createStandardProblem([fraction, root], symbol, 'isolated'),
+    () => createStandardProblem([root, root], symbol, 'isolated'),
     () => createZeroFreeProblem(root, random.drawInteger(1, 3) ** 2, symbol),
   ])();
-}
-
-function drawSortedRoots(random) {
-  return sortAscending(random.drawDistinct(2, -8, 8, [0]));
 }
 
 const formatProduct = (first, second) => formatMath`(x - ${first})(x - ${second})`;
@@ -139,7 +135,7 @@ export default {
 
   statements: {
     betweenRoots(random, isTrue) {
-      const [first, second] = drawSortedRoots(random);
+      const [first, second] = drawSortedRoots(random, 2);
       const isNegative = random.drawBoolean();
       const set = isNegative === isTrue ? `(${first}, ${second})` : `(-inf, ${first}) U (${second}, inf)`;
       const inequality = `${formatProduct(first, second)} ${isNegative ? '<' : '>'} 0`;
@@ -168,13 +164,13 @@ export default {
       return createEquivalenceStatement(`-x^2 + ${b}x + ${c} > 0`, `x^2 - ${b}x - ${c} ${isTrue ? '<' : '>'} 0`);
     },
     endpoint(random, isTrue) {
-      const roots = drawSortedRoots(random);
+      const roots = drawSortedRoots(random, 2);
       const candidate = random.drawMember(roots);
       const inequality = formatStandard(expandRationalRoots(roots), isTrue ? '<=' : '<');
       return { values: { inequality, candidate }, claim: [`x = ${candidate}`, inequality] };
     },
     factorSigns(random, isTrue) {
-      const [first, second] = drawSortedRoots(random);
+      const [first, second] = drawSortedRoots(random, 2);
       const inequality = `${formatProduct(first, second)} > 0`;
       const candidate = isTrue ? first - 1 : first + 1;
       if (candidate === second) return null;

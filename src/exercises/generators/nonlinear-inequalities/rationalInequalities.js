@@ -9,12 +9,12 @@ import {
   formatPolynomial,
   getGcd,
   scalePolynomial,
-  sortAscending,
   subtractPolynomials,
 } from '../../toolkit';
 import {
   createRootFactor,
   createSolvePrompt,
+  drawSortedRoots,
   drawSymbol,
   expandRationalRoots,
   factorQuadratic,
@@ -52,7 +52,7 @@ function createQuotientProblem(numerator, denominator, symbol) {
 function solveCombined({ minuend, multiplier, subtrahend, poleFactors, symbol }, makesMistake) {
   const product = scalePolynomial(subtrahend, multiplier);
   const expansion = formatMath`${-multiplier}(${formatPolynomial(subtrahend)}) = ${formatPolynomial(scalePolynomial(product, -1))}`;
-  const missesSign = makesMistake('distributeSign', { expansion });
+  const missesSign = multiplier > 0 && makesMistake('distributeSign', { expansion });
   const numerator = subtractPolynomials(minuend, missesSign ? [product[0], -product[1]] : product);
   const factors = [createFactor(numerator), ...poleFactors];
   if (numerator[1] === 0 || poleFactors.some(({ zeros }) => zeros[0].equals(factors[0].zeros[0]))) return null;
@@ -62,14 +62,14 @@ function solveCombined({ minuend, multiplier, subtrahend, poleFactors, symbol },
 /** The inequality is numerator/(x - pole) (symbol) bound. */
 function createConstantBoundProblem({ numerator, pole, bound, symbol }) {
   const poleFactor = createPoleFactor(pole);
-  const [top, bottom] = [formatPolynomial(numerator), poleFactor.math];
-  const fraction = `(${top})/(${bottom})`;
+  const [numeratorMath, denominatorMath] = [formatPolynomial(numerator), poleFactor.math];
+  const fraction = `(${numeratorMath})/(${denominatorMath})`;
   const parts = { minuend: numerator, multiplier: bound, subtrahend: poleFactor.polynomial, poleFactors: [poleFactor] };
 
   function solve(makesMistake) {
-    if (makesMistake('multiplyByDenominator', { denominator: bottom })) {
+    if (makesMistake('multiplyByDenominator', { denominator: denominatorMath })) {
       const right = scalePolynomial(poleFactor.polynomial, bound);
-      const line = `${top} ${symbol} ${formatPolynomial(right)}`;
+      const line = `${numeratorMath} ${symbol} ${formatPolynomial(right)}`;
       return solveByMultiplying(line, { left: numerator, right, symbol }, makesMistake);
     }
     if (makesMistake('ignoreBound', { bound })) {
@@ -78,9 +78,13 @@ function createConstantBoundProblem({ numerator, pole, bound, symbol }) {
     }
     const steps = [
       createEquivalentStep('subtractRightSide', formatMath`${fraction} - ${bound} ${symbol} 0`),
-      createEquivalentStep('combineFractions', formatMath`(${top} - ${bound}(${bottom}))/(${bottom}) ${symbol} 0`, {
-        denominator: bottom,
-      }),
+      createEquivalentStep(
+        'combineFractions',
+        formatMath`(${numeratorMath} - ${bound}(${denominatorMath}))/(${denominatorMath}) ${symbol} 0`,
+        {
+          denominator: denominatorMath,
+        },
+      ),
     ];
     return prependSteps(steps, solveCombined({ ...parts, symbol }, makesMistake));
   }
@@ -148,7 +152,6 @@ function drawConstantBoundProblem(random) {
   return createConstantBoundProblem({ numerator, pole, bound, symbol: drawSymbol(random) });
 }
 
-const drawSortedValues = (random) => sortAscending(random.drawDistinct(2, -8, 8, [0]));
 const formatQuotient = (root, pole) => formatMath`(x - ${root})/(x - ${pole})`;
 
 export default {
@@ -177,7 +180,7 @@ export default {
       return { values: { inequality, candidate }, claim: `x = ${candidate} => ${inequality}` };
     },
     brackets(random, isTrue) {
-      const [root, pole] = drawSortedValues(random);
+      const [root, pole] = drawSortedRoots(random, 2);
       const set = `[${root}, ${pole}${isTrue ? ')' : ']'}`;
       return createIntervalStatement(`${formatQuotient(root, pole)} <= 0`, set, { root, pole });
     },
@@ -187,7 +190,7 @@ export default {
       return createEquivalenceStatement(`${numerator}/x > 1`, result, { numerator });
     },
     quotientAndProduct(random, isTrue) {
-      const [root, pole] = drawSortedValues(random);
+      const [root, pole] = drawSortedRoots(random, 2);
       const symbol = isTrue ? '>' : '>=';
       const product = formatMath`(x - ${root})(x - ${pole}) ${symbol} 0`;
       return createEquivalenceStatement(`${formatQuotient(root, pole)} ${symbol} 0`, product, { pole });
@@ -212,7 +215,7 @@ export default {
       });
     },
     squaredDenominator(random, isTrue) {
-      const [root, pole] = drawSortedValues(random);
+      const [root, pole] = drawSortedRoots(random, 2);
       const set = isTrue ? `(${root}, ${pole}) U (${pole}, inf)` : `(${root}, inf)`;
       return createIntervalStatement(formatMath`(x - ${root})/(x - ${pole})^2 > 0`, set, { pole });
     },
