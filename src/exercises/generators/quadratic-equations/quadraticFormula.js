@@ -23,7 +23,7 @@ function applyFormula(coefficients, makesMistake) {
   const { steps, formula } = substituteIntoFormula(coefficients, makesMistake);
   const { offset, discriminant, denominator } = formula;
   const concludeWith = (line, roots) => ({
-    steps: [steps, createEquivalentStep('divideByDenominator', line, { denominator })],
+    steps: [steps, createEquivalentStep('quadratic:steps.reduce', line, { denominator })],
     roots,
   });
   if (discriminant > 0 && makesMistake('divideRadicalOnly')) {
