@@ -21,6 +21,7 @@ export default {
   completingSquare: require('./steps/completingSquare.json'),
   signChart: require('./steps/signChart.json'),
   division: require('./steps/division.json'),
+  substitution: require('./steps/substitution.json'),
   candidates: require('./steps/candidates.json'),
   systems: require('./steps/systems.json'),
   slopeIntercept: require('./steps/slopeIntercept.json'),

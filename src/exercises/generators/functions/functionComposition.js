@@ -1,4 +1,12 @@
 import {
+  createDifferenceSolution,
+  createEqualityStatement,
+  createEvaluationSolution,
+  evaluateRule,
+  formatDefinition,
+  formatRule,
+} from '../../steps/substitution';
+import {
   composePolynomials,
   createEqualStep,
   createPrompt,
@@ -7,14 +15,6 @@ import {
   makeNoMistake,
   multiplyPolynomials,
 } from '../../toolkit';
-import {
-  createDifferenceSolution,
-  createEqualityStatement,
-  createEvaluationSolution,
-  evaluateRule,
-  formatDefinition,
-  formatRule,
-} from './substitution';
 
 const formatDefinitions = ({ f, g }) => [formatDefinition('f', f), formatDefinition('g', g)];
 const formatNested = ([outer, inner], input = 'x') => `${outer}(${inner}(${input}))`;
@@ -34,7 +34,7 @@ function multiplyRules(rules, input) {
     factors.map((factor) => `(${formatRule(factor)})`).join(''),
     answer,
   ];
-  return { steps: lines.map((line) => createEqualStep('functions:shared.steps.multiply', line)), answer };
+  return { steps: lines.map((line) => createEqualStep('substitution:steps.multiply', line)), answer };
 }
 
 /** Asks for outer(inner(value)), where names is [outer, inner]. */

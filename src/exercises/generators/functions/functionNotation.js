@@ -1,12 +1,4 @@
 import {
-  createPrompt,
-  evaluatePolynomial,
-  formatMath,
-  formatPolynomial,
-  makeNoMistake,
-  scalePolynomial,
-} from '../../toolkit';
-import {
   createDifferenceSolution,
   createEqualityStatement,
   createEvaluationSolution,
@@ -14,7 +6,15 @@ import {
   formatDefinition,
   formatRule,
   simplifyTerms,
-} from './substitution';
+} from '../../steps/substitution';
+import {
+  createPrompt,
+  evaluatePolynomial,
+  formatMath,
+  formatPolynomial,
+  makeNoMistake,
+  scalePolynomial,
+} from '../../toolkit';
 
 /** Returns the evaluation that results from applying the input's number to f(x), or null without that mistake. */
 function misreadNotation(rule, input, makesMistake) {

@@ -11,14 +11,14 @@ import {
   multiplyPolynomials,
   scalePolynomial,
   subtractPolynomials,
-} from '../../toolkit';
+} from '../toolkit';
 
 // A rule is a polynomial of degree 1 or 2, and an input is a polynomial too: [4] is the number 4. Substituting gives
 // terms { coefficient, base, degree }, each standing for coefficient * (base)^degree.
 
 const STAGES = ['substitute', 'square', 'multiply', 'combine'];
 
-const getMistakeName = (name) => `functions:shared.mistakes.${name}`;
+const getMistakeName = (name) => `substitution:mistakes.${name}`;
 const isNumber = (polynomial) => polynomial.length === 1;
 const hasSeveralTerms = (polynomial) => formatPolynomialTerms(polynomial).length > 1;
 const getLeadingTerm = (polynomial) => polynomial.map((coefficient, index) => (index === 0 ? coefficient : 0));
@@ -154,14 +154,14 @@ export function evaluateRule(rule, input, makesMistake) {
 export function createEvaluationSolution({ lines, result }, { name, input }) {
   const context = isNumber(input) ? 'number' : undefined;
   const values = { name, input: formatRule(input), context };
-  const steps = STAGES.map((stage) => createEqualStep(`functions:shared.steps.${stage}`, lines[stage], values));
+  const steps = STAGES.map((stage) => createEqualStep(`substitution:steps.${stage}`, lines[stage], values));
   return { steps, answer: formatPolynomial(result) };
 }
 
 /** Returns the solution that simplifies two evaluations side by side and subtracts the second from the first. */
 export function createDifferenceSolution(first, second, makesMistake) {
   const context = isNumber(first.result) && isNumber(second.result) ? 'number' : undefined;
-  const createLine = (name, math) => createEqualStep(`functions:shared.steps.${name}`, math, { context });
+  const createLine = (name, math) => createEqualStep(`substitution:steps.${name}`, math, { context });
   const formatDifference = (stage) => formatMath`${first.lines[stage]} - ${second.lines[stage]}`;
   const steps = [
     createLine('substituteBoth', formatDifference('substitute')),
