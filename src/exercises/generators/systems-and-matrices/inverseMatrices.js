@@ -36,6 +36,9 @@ const getAdjugate = ([[a, b], [c, d]]) => [
   [-c, a],
 ];
 
+const isOwnInverse = (matrix) =>
+  formatMatrix(multiplyMatrices(matrix, matrix)) === formatMatrix(createIdentity(matrix.length));
+
 const formatReciprocal = (determinant) => `(1/${formatOperand(determinant)})`;
 
 function arrangeEntries(matrix, makesMistake) {
@@ -86,6 +89,8 @@ function divideByDeterminant({ name, matrix, determinant }, makesMistake) {
 const createInversionPrompt = (matrix) => createPrompt('invert', `A = ${formatMatrix(matrix)}`);
 
 function createSecondOrderProblem(matrix) {
+  if (isOwnInverse(matrix)) return null;
+
   function solve(makesMistake) {
     const { steps, determinant, adjugate } = applyInverseFormula(matrix, makesMistake);
     if (makesMistake('invertEntries')) {
@@ -127,6 +132,7 @@ function drawThirdOrderProblem(random) {
   const drawMultiplier = () => random.drawMember([-2, -1, 0, 0, 1, 2, 3]);
   const upper = createMatrix(3, 3, (row, column) => (row < column ? drawMultiplier() : Number(row === column)));
   const matrix = mixRows(upper, [1, 1, random.drawSign()], drawMultiplier);
+  if (isOwnInverse(matrix)) return null;
   const identity = createIdentity(3);
   const augmented = matrix.map((entries, row) => [...entries, ...identity[row]]);
 
