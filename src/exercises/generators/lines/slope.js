@@ -7,6 +7,7 @@ import {
   createPremiseStep,
   createPrompt,
   drawFractionalSlope,
+  formatDifference,
   formatMath,
   formatOperand,
   formatPoint,
@@ -15,7 +16,7 @@ import {
   moveAlongLine,
 } from '../../toolkit';
 import { createLineGraph, createSlopeGraph, isOnGrid } from './lineGraph';
-import { arrangeSlopeFormula, computeSlope, formatDifference, formatSlopeFormula } from './slopeFormula';
+import { arrangeSlopeFormula, computeSlope, formatSlopeFormula } from './slopeFormula';
 
 const HORIZONTAL_LINE_PROBABILITY = 0.15;
 const MAX_ANSWER_MAGNITUDE = 40;

@@ -1,7 +1,4 @@
-import { createFactStep, createFraction, formatMath, formatOperand, formatValue } from '../../toolkit';
-
-export const formatDifference = (minuend, subtrahend) =>
-  formatMath`${formatValue(minuend)} - ${formatOperand(subtrahend)}`;
+import { createFactStep, createFraction, formatDifference, formatMath, formatValue } from '../../toolkit';
 
 /** Returns the [minuend, subtrahend] of the rise and of the run between two points. */
 export function arrangeSlopeFormula([x1, y1], [x2, y2], makesMistake) {
