@@ -1,0 +1,11 @@
+import { createGridGraph, createLineCurve } from '../../toolkit';
+
+const createAsymptote = (points) => createLineCurve(points, { style: 'asymptote' });
+
+/** Returns the graph of formula with dashed asymptotes: vertical ones at poles, and line, [slope, intercept], if given. */
+export function createAsymptoteGraph({ formula, poles, line, points, description }) {
+  const verticalAsymptotes = poles.map((pole) => createAsymptote([0, 1].map((y) => [Number(pole), y])));
+  const lineAsymptotes = line ? [createAsymptote([0, 1].map((x) => [x, Number(line[0]) * x + Number(line[1])]))] : [];
+  const curves = [...verticalAsymptotes, ...lineAsymptotes, { shape: 'function', expression: formula }];
+  return createGridGraph({ description, curves, points });
+}
