@@ -30,6 +30,12 @@ test('an equation in two variables adds each square times its coefficient', () =
   ]);
 });
 
+test('dropAmountSign adds the square of a negative group to the right side', () => {
+  const groups = [{ variable: 'y', a: -4, b: 24 }];
+  const makesMistake = (name) => name === 'completingSquare:mistakes.dropAmountSign';
+  expect(completeSquaresInEquation({ groups, constant: -1 }, makesMistake).math).toBe('-4(y - 3)^2 = 37');
+});
+
 test('a variable without a squared term moves to the right side', () => {
   const groups = [
     { variable: 'y', a: 1, b: 6 },

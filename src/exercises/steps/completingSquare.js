@@ -59,6 +59,13 @@ function getAddedAmount({ a, square }, makesMistake) {
   return isScaled && makesMistake(getMistakeName('skipScaling'), values) ? square : amount;
 }
 
+/** Returns the amount that the right side of an equation gains when group is completed. */
+function getBalancingAmount(group, makesMistake) {
+  const amount = getAddedAmount(group, makesMistake);
+  const values = { coefficient: group.a, square: group.square, amount };
+  return amount.lt(0) && makesMistake(getMistakeName('dropAmountSign'), values) ? amount.neg() : amount;
+}
+
 /**
  * Rewrites the expression ax^2 + bx + c, with b not 0, as a(x - h)^2 + k.
  * Returns steps, the Fractions h and k, and the vertex form as math.
@@ -106,7 +113,7 @@ export function completeSquaresInEquation({ groups, constant, isArranged = false
   const factoredGroups = quadraticGroups.map((group) => factorGroup(group, makesMistake));
   const incompleteGroups = factoredGroups.filter(({ square }) => !square.equals(0));
   const addsToLeftOnly = makesMistake(getMistakeName('addToOneSide'));
-  const amounts = addsToLeftOnly ? [] : incompleteGroups.map((group) => getAddedAmount(group, makesMistake));
+  const amounts = addsToLeftOnly ? [] : incompleteGroups.map((group) => getBalancingAmount(group, makesMistake));
   const squares = factoredGroups.map((group) => createSquare(group, makesMistake));
   const rightConstant = amounts.reduce((sum, amount) => sum.add(amount), movedConstant);
 
