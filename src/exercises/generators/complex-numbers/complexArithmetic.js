@@ -11,6 +11,9 @@ export const formatPair = ([real, imaginary]) => formatComplex(real, imaginary);
 /** Draws a complex number whose parts are nonzero integers of magnitude at most max. */
 export const drawComplex = (random, max) => [random.drawSigned(1, max), random.drawSigned(1, max)];
 
+/** Like drawComplex, with a positive real part. */
+export const drawBinomial = (random, max) => [random.drawInteger(1, max), random.drawSigned(1, max)];
+
 /** Formats coefficient * sqrt(radicand) * i, simplified, for a positive integer radicand. */
 export function formatImaginary(coefficient, radicand) {
   const magnitude = formatRadical(coefficient, radicand);

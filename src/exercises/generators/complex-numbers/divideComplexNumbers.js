@@ -1,5 +1,20 @@
-import { createEqualStep, createFraction, createPrompt, formatMath, formatSum, formatValue } from '../../toolkit';
-import { drawComplex, formatExpansion, formatPair, getConjugate, multiplyComplex } from './complexArithmetic';
+import {
+  createEqualStep,
+  createFraction,
+  createPrompt,
+  createRange,
+  formatMath,
+  formatSum,
+  formatValue,
+} from '../../toolkit';
+import {
+  drawBinomial,
+  drawComplex,
+  formatExpansion,
+  formatPair,
+  getConjugate,
+  multiplyComplex,
+} from './complexArithmetic';
 import statements from './divideComplexNumbersStatements';
 
 const MAX_NUMERATOR_PART = 30;
@@ -54,24 +69,25 @@ function divideComplex(numerator, denominator, makesMistake) {
   if (c !== 0 && numerator[1] !== 0 && makesMistake('divideMatchingParts')) return divideParts(numerator, denominator);
 
   const multiplier = c === 0 ? [0, 1] : getConjugate(denominator);
-  const topMultiplier = getNumeratorMultiplier(numerator, denominator, multiplier, makesMistake);
-  const topFactor = topMultiplier ?? [1, 0];
-  const [real, imaginary] = multiplyComplex(numerator, topFactor);
-  const square = numerator[1] * topFactor[1];
+  const numeratorMultiplier = getNumeratorMultiplier(numerator, denominator, multiplier, makesMistake);
+  const numeratorFactor = numeratorMultiplier ?? [1, 0];
+  const [real, imaginary] = multiplyComplex(numerator, numeratorFactor);
+  const square = numerator[1] * numeratorFactor[1];
   const keepsSign =
     square !== 0 && makesMistake('flipNumeratorSquare', { work: formatMath`${square}i^2 = ${-square}` });
-  const top = [keepsSign ? real + 2 * square : real, imaginary];
-  const bottom = simplifyDenominator(denominator, multiplier, makesMistake);
-  const dividesRealOnly = Math.abs(bottom) > 1 && makesMistake('divideRealOnly', { denominator: bottom });
-  const { lines, value } = divideParts(top, [bottom, dividesRealOnly ? 1 : bottom]);
+  const newNumerator = [keepsSign ? real + 2 * square : real, imaginary];
+  const newDenominator = simplifyDenominator(denominator, multiplier, makesMistake);
+  const dividesRealOnly =
+    Math.abs(newDenominator) > 1 && makesMistake('divideRealOnly', { denominator: newDenominator });
+  const { lines, value } = divideParts(newNumerator, [newDenominator, dividesRealOnly ? 1 : newDenominator]);
 
-  const topProduct = topMultiplier ? formatFactors(numerator, topMultiplier) : formatPair(numerator);
-  const bottomExpansion = formatMath`${c * c} + ${d * multiplier[1]}i^2`;
+  const numeratorProduct = numeratorMultiplier ? formatFactors(numerator, numeratorMultiplier) : formatPair(numerator);
+  const denominatorExpansion = formatMath`${c * c} + ${d * multiplier[1]}i^2`;
   const values = { multiplier: formatPair(multiplier), context: c === 0 ? 'imaginary' : undefined };
   const productLines = [
-    ['multiply', `(${topProduct})/(${formatFactors(denominator, multiplier)})`, values],
-    ['expand', formatMath`${formatExpansion(numerator, topFactor)}/${bottomExpansion}`, values],
-    ['replaceSquare', formatMath`${formatPair(top)}/${formatValue(bottom)}`],
+    ['multiply', `(${numeratorProduct})/(${formatFactors(denominator, multiplier)})`, values],
+    ['expand', formatMath`${formatExpansion(numerator, numeratorFactor)}/${denominatorExpansion}`, values],
+    ['replaceSquare', formatMath`${formatPair(newNumerator)}/${formatValue(newDenominator)}`],
   ];
   return { lines: [...productLines, ...lines], value };
 }
@@ -87,14 +103,39 @@ function createQuotientProblem(numerator, denominator) {
   return { prompt: createPrompt('divide', formatQuotient(numerator, denominator)), solve };
 }
 
+const getSquaredModulus = ([real, imaginary]) => real ** 2 + imaginary ** 2;
+
+/** Returns, for the real and the imaginary part of numerator / denominator, whether it is an integer. */
+function getIntegerPartFlags(numerator, denominator) {
+  const product = multiplyComplex(numerator, getConjugate(denominator));
+  return product.map((part) => part % getSquaredModulus(denominator) === 0);
+}
+
+/** Lists every number that drawBinomial can return for max. */
+function listBinomials(max) {
+  const magnitudes = createRange(1, max);
+  return magnitudes.flatMap((real) =>
+    magnitudes.flatMap((imaginary) => [imaginary, -imaginary].map((part) => [real, part])),
+  );
+}
+
+/** Whether base^2 has a real part, base is no real multiple of denominator, and base^2 / denominator has integer parts. */
+function isSuitableBase(base, denominator) {
+  const square = multiplyComplex(base, base);
+  const isRealMultiple = base[0] * denominator[1] === base[1] * denominator[0];
+  return square[0] !== 0 && !isRealMultiple && getIntegerPartFlags(square, denominator).every(Boolean);
+}
+
+const BASE_DENOMINATOR_PAIRS = listBinomials(4).flatMap((base) =>
+  listBinomials(3)
+    .filter((denominator) => isSuitableBase(base, denominator))
+    .map((denominator) => [base, denominator]),
+);
+
 function drawCombinedProblem(random) {
-  const base = [random.drawInteger(1, 4), random.drawSigned(1, 4)];
-  const denominator = [random.drawInteger(1, 2), random.drawSigned(1, 2)];
+  const [base, denominator] = random.drawMember(BASE_DENOMINATOR_PAIRS);
   const addend = random.drawInteger(2, 6);
   const square = multiplyComplex(base, base);
-  const norm = denominator[0] ** 2 + denominator[1] ** 2;
-  const hasIntegerQuotient = multiplyComplex(square, getConjugate(denominator)).every((part) => part % norm === 0);
-  if (square[0] === 0 || !hasIntegerQuotient) return null;
   const formatLine = (quotient) => `${quotient} + ${addend}/i`;
 
   function solve(makesMistake) {
@@ -115,8 +156,6 @@ function drawCombinedProblem(random) {
   return { prompt: createPrompt('divide', formatLine(`(${formatPair(base)})^2/(${formatPair(denominator)})`)), solve };
 }
 
-const drawDenominator = (random, max) => [random.drawInteger(1, max), random.drawSigned(1, max)];
-
 export default {
   variables: [],
 
@@ -127,18 +166,17 @@ export default {
       return createQuotientProblem(numerator, [0, divisor]);
     },
     (random) => {
-      const [c, d] = drawDenominator(random, 4);
-      return createQuotientProblem([(c * c + d * d) * random.drawInteger(1, 4), 0], [c, d]);
+      const denominator = drawBinomial(random, 4);
+      return createQuotientProblem([getSquaredModulus(denominator) * random.drawInteger(1, 4), 0], denominator);
     },
     (random) => {
-      const denominator = drawDenominator(random, 3);
+      const denominator = drawBinomial(random, 3);
       const numerator = multiplyComplex(drawComplex(random, 4), denominator);
       return numerator.includes(0) ? null : createQuotientProblem(numerator, denominator);
     },
     (random) => {
-      const [numerator, denominator] = [drawComplex(random, 6), drawDenominator(random, 4)];
-      const norm = denominator[0] ** 2 + denominator[1] ** 2;
-      const hasIntegerPart = multiplyComplex(numerator, getConjugate(denominator)).some((part) => part % norm === 0);
+      const [numerator, denominator] = [drawComplex(random, 6), drawBinomial(random, 4)];
+      const hasIntegerPart = getIntegerPartFlags(numerator, denominator).some(Boolean);
       return hasIntegerPart ? null : createQuotientProblem(numerator, denominator);
     },
     drawCombinedProblem,

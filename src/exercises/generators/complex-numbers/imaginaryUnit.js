@@ -67,7 +67,7 @@ const formatDivision = (exponent) =>
 function reduceExponent(exponent, makesMistake) {
   const [quotient, remainder] = [getQuotient(exponent), exponent % 4];
   const values = { exponent, quotient, remainder, division: formatDivision(exponent) };
-  return makesMistake('useQuotient', values) ? quotient : remainder;
+  return quotient % 4 !== remainder && makesMistake('useQuotient', values) ? quotient : remainder;
 }
 
 function evaluatePower(exponent, makesMistake) {

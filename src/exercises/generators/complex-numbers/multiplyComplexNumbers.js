@@ -1,5 +1,5 @@
 import { createEqualStep, createPrompt, formatMath, formatSum, getSum } from '../../toolkit';
-import { drawComplex, formatPair, getConjugate, multiplyComplex } from './complexArithmetic';
+import { drawBinomial, drawComplex, formatPair, getConjugate, multiplyComplex } from './complexArithmetic';
 import statements from './multiplyComplexNumbersStatements';
 
 // An expansion is constant + crossTerms[0] i + crossTerms[1] i + ... + square i^2.
@@ -91,8 +91,6 @@ function createSquareProductProblem(base, factor) {
 
   return { prompt: createPrompt('multiply', `(${formatPair(base)})^2(${formatPair(factor)})`), solve };
 }
-
-const drawBinomial = (random, max) => [random.drawInteger(1, max), random.drawSigned(1, max)];
 
 export default {
   variables: [],
