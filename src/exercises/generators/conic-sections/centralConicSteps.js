@@ -5,14 +5,15 @@ import {
   createFraction,
   createPremiseStep,
   createPrompt,
+  formatDifference,
   formatMath,
   formatOperand,
+  isInteger,
   isPerfectSquare,
 } from '../../toolkit';
 import { clearDenominators, formatConicTerms } from './centralConics';
 import {
   expandSquares,
-  formatDifference,
   formatGeneralEquation,
   formatPair,
   formatShiftedSquares,
@@ -60,7 +61,9 @@ export function writeStandardForm(conic, { center, a, b, bSquare = b ** 2 }, mak
     shape: makesSharedMistake('swapOperator', shape) ? getOtherShape(shape) : shape,
     axis: shape === 'hyperbola' && makesSharedMistake('swapPositiveTerm') ? getOtherAxis(axis) : axis,
   };
-  const denominatorAxis = makesSharedMistake('swapDenominators', shape) ? getOtherAxis(axis) : axis;
+  const denominatorAxis = makesSharedMistake('swapDenominators', shape) ? getOtherAxis(layout.axis) : layout.axis;
+  // The sentence names the axis that the line shows, so that it does not reveal a mistake.
+  const statedAxis = shape === 'ellipse' ? denominatorAxis : layout.axis;
   const signedCenter = isShifted && makesSharedMistake('copyCenterSigns') ? negatePoint(center) : center;
   const formatEquation = (squares, denominators) =>
     `${formatConicTerms(layout, squares, orderByAxis(denominatorAxis, denominators))} = 1`;
@@ -74,7 +77,7 @@ export function writeStandardForm(conic, { center, a, b, bSquare = b ** 2 }, mak
   const hasNegativeCoordinate = signedCenter.some((coordinate) => coordinate < 0);
   const steps = [
     createGraphStep(conic),
-    createPremiseStep(getSharedStepName('substituteConic'), substitution, { context: shape + axis }),
+    createPremiseStep(getSharedStepName('substituteConic'), substitution, { context: shape + statedAxis }),
     createEquivalentStep(getSharedStepName('simplifyConic'), answer, {
       context: hasNegativeCoordinate ? 'signs' : undefined,
     }),
@@ -122,8 +125,8 @@ export function createVertexAndFocusProblem(conic, [vertexSide, focusSide]) {
   return { prompt: createPrompt('fromVertex', [], { center: formatPair(center), vertex, focus }), solve };
 }
 
-/** Returns the step that divides scales[0](x - h)^2 + scales[1](y - k)^2 = total by total, leaving right. */
-function createDivisionStep({ squares, scales, total }, right) {
+/** Formats scales[0](x - h)^2 + scales[1](y - k)^2 = total divided by total, unreduced, with right as its right side. */
+function formatDivision({ squares, scales, total }, right) {
   const fractions = squares.map(
     (square, index) => `${formatMath`${Math.abs(scales[index])}${square}`}/${formatOperand(total)}`,
   );
@@ -131,11 +134,7 @@ function createDivisionStep({ squares, scales, total }, right) {
     shape: scales.every((scale) => scale > 0) ? 'ellipse' : 'hyperbola',
     axis: scales[0] > 0 ? 'x' : 'y',
   };
-  return createEquivalentStep(
-    getSharedStepName('divideByTotal'),
-    `${formatConicTerms(layout, fractions, [1, 1])} = ${right}`,
-    { total },
-  );
+  return `${formatConicTerms(layout, fractions, [1, 1])} = ${right}`;
 }
 
 /** Returns the denominators [x, y] that reducing the fractions gives. */
@@ -149,14 +148,17 @@ function reduceDenominators(denominators, makesMistake) {
 }
 
 /**
- * Divides scales[0](x - h)^2 + scales[1](y - k)^2 = total into standard form. Returns steps, the answer, its
- * denominators [x, y] and the axis of a hyperbola's positive term, or null if the equation has no such form.
+ * Divides scales[0](x - h)^2 + scales[1](y - k)^2 = total into standard form. Returns steps and the answer, or null if
+ * the equation has no such form. If a mistaken total leaves fractional denominators, the fractions stay unreduced.
  */
 export function divideIntoStandardForm({ shape, center, scales, total }, makesMistake) {
   if (total === 0 || (shape === 'ellipse' && total < 0)) return null;
   const squares = formatShiftedSquares(center);
   const right = makesMistake(getSharedMistakeName('divideLeftOnly'), { total }) ? total : 1;
   const quotients = scales.map((scale) => createFraction(total, scale).abs());
+  const division = formatDivision({ squares, scales, total }, right);
+  const divisionStep = createEquivalentStep(getSharedStepName('divideByTotal'), division, { total });
+  if (!quotients.every(isInteger)) return { steps: [divisionStep], answer: division };
   const denominators = reduceDenominators(quotients, makesMistake);
   const positiveAxis = scales[0] * total > 0 ? 'x' : 'y';
   const flipsSigns =
@@ -164,11 +166,14 @@ export function divideIntoStandardForm({ shape, center, scales, total }, makesMi
   const axis = flipsSigns ? getOtherAxis(positiveAxis) : positiveAxis;
   const answer = `${formatConicTerms({ shape, axis }, squares, denominators)} = ${right}`;
   const steps = [
-    createDivisionStep({ squares, scales, total }, right),
+    divisionStep,
     createEquivalentStep(getSharedStepName('reduceFractions'), answer, { context: total < 0 ? 'reorder' : undefined }),
   ];
-  return { steps, answer, denominators, axis };
+  return { steps, answer };
 }
+
+// A topic's own mistakes take precedence as distractors. These would displace those of completing the square.
+const EXCLUDED_MISTAKE_NAMES = ['divideLeftOnly', 'rootDenominators'].map(getSharedMistakeName);
 
 /** Returns the problem of rewriting the expanded equation of conic, whose center is off both axes. */
 export function createGeneralFormProblem(conic) {
@@ -182,7 +187,7 @@ export function createGeneralFormProblem(conic) {
     const center = squares.map((square) => square.center);
     const division = divideIntoStandardForm(
       { shape: conic.shape, center, scales, total: Number(rightConstant) },
-      makesMistake,
+      (name, values) => !EXCLUDED_MISTAKE_NAMES.includes(name) && makesMistake(name, values),
     );
     if (!division) return null;
     return {

@@ -6,6 +6,7 @@ import {
   createMessage,
   createPremiseStep,
   createPrompt,
+  formatDifference,
   markGridPoints,
 } from '../../toolkit';
 import statements from './circlesStatements';
@@ -13,7 +14,6 @@ import {
   drawPoint,
   expandSquares,
   findMidpoint,
-  formatDifference,
   formatGeneralEquation,
   formatPair,
   formatShiftedSquares,

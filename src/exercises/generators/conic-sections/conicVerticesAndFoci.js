@@ -75,13 +75,13 @@ function readStandardForm(conic, makesMistake) {
       ? negatePoint(conic.center)
       : conic.center;
   const picksLarger = shape === 'hyperbola' && bSquare > aSquare && makesMistake('pickLargerDenominator', { aSquare });
-  const reading = picksLarger
+  const parameters = picksLarger
     ? { axis: getOtherAxis(conic.axis), aSquare: bSquare, bSquare: aSquare }
     : { axis: conic.axis, aSquare, bSquare };
-  const squares = `a^2 = ${reading.aSquare}, b^2 = ${reading.bSquare}`;
+  const squares = `a^2 = ${parameters.aSquare}, b^2 = ${parameters.bSquare}`;
   const math = isShifted ? `(h, k) = ${formatPair(center)}, ${squares}` : squares;
   return {
-    ...reading,
+    ...parameters,
     shape,
     center,
     step: createFactStep(isShifted ? 'readShifted' : 'readCentered', math, { context: shape }),
@@ -104,23 +104,26 @@ function measureVertices({ aSquare, bSquare }, makesMistake) {
 /** Like measureVertices, for a focus. */
 function measureFoci({ shape, aSquare, bSquare }, makesMistake) {
   const sign = getShapeSign(shape) * (makesMistake('swapFocalFormula', { context: shape }) ? 1 : -1);
-  const [first, second] = sign < 0 && bSquare > aSquare ? [bSquare, aSquare] : [aSquare, bSquare];
+  const isReversed = sign < 0 && bSquare > aSquare;
+  const [first, second] = isReversed ? [bSquare, aSquare] : [aSquare, bSquare];
+  const operator = sign > 0 ? '+' : '-';
+  const formula = isReversed ? 'b^2 - a^2' : `a^2 ${operator} b^2`;
   const cSquare = first + sign * second;
   const { distanceSquare, steps } = takeRoot('c', cSquare, makesMistake);
-  const step = createFactStep('findCSquare', `c^2 = ${first} ${sign > 0 ? '+' : '-'} ${second} = ${cSquare}`, {
+  const step = createFactStep('findCSquare', `c^2 = ${formula} = ${first} ${operator} ${second} = ${cSquare}`, {
     context: shape,
   });
   return { distanceSquare, steps: [step, ...steps] };
 }
 
 /** Moves from the center to both sides by the root of distanceSquare. */
-function locatePoints(conic, reading, distanceSquare, makesMistake) {
+function locatePoints(conic, parameters, distanceSquare, makesMistake) {
   const values = { axis: conic.axis, center: formatPair(conic.center) };
   const axis = makesMistake('moveAlongOtherAxis', { ...values, context: conic.shape })
-    ? getOtherAxis(reading.axis)
-    : reading.axis;
+    ? getOtherAxis(parameters.axis)
+    : parameters.axis;
   const omitsCenter = !isOrigin(conic.center) && makesMistake('omitCenter', values);
-  const [along, across] = orderByAxis(axis, omitsCenter ? ORIGIN : reading.center);
+  const [along, across] = orderByAxis(axis, omitsCenter ? ORIGIN : parameters.center);
   const distance = formatRadical(1, distanceSquare);
   const formatAt = (coordinate) => formatPair(orderByAxis(axis, [coordinate, across]));
   const coordinates = isPerfectSquare(distanceSquare)
@@ -138,10 +141,10 @@ const MEASURE_FUNCTIONS = { vertices: measureVertices, foci: measureFoci };
 
 /** Finds target, 'vertices' or 'foci', from the standard form of conic. */
 function findPoints(conic, target, makesMistake) {
-  const reading = readStandardForm(conic, makesMistake);
-  const measurement = MEASURE_FUNCTIONS[target](reading, makesMistake);
-  const { steps, answer } = locatePoints(conic, reading, measurement.distanceSquare, makesMistake);
-  return { steps: [reading.step, measurement.steps, steps], answer };
+  const parameters = readStandardForm(conic, makesMistake);
+  const measurement = MEASURE_FUNCTIONS[target](parameters, makesMistake);
+  const { steps, answer } = locatePoints(conic, parameters, measurement.distanceSquare, makesMistake);
+  return { steps: [parameters.step, measurement.steps, steps], answer };
 }
 
 function createStandardFormProblem(conic, target) {

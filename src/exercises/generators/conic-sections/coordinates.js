@@ -1,4 +1,4 @@
-import { createFactStep, formatMath, formatOperand, formatPoint } from '../../toolkit';
+import { createFactStep, formatDifference, formatMath, formatOperand, formatPoint } from '../../toolkit';
 
 // A point is [x, y], and an axis is 'x' or 'y'.
 
@@ -33,9 +33,6 @@ export function getSymmetricPoints(center, axis, distance) {
 }
 
 export const formatPair = (point) => formatPoint(...point);
-
-/** Formats a subtraction that shows both numbers, even a 0, with a negative subtrahend in brackets. */
-export const formatDifference = (minuend, subtrahend) => `${minuend} - ${formatOperand(subtrahend)}`;
 
 /** Formats (x - h)^2 and (y - k)^2 with the signs simplified. */
 export function formatShiftedSquares([h, k]) {

@@ -7,6 +7,7 @@ import {
   createMessage,
   createPremiseStep,
   createPrompt,
+  formatDifference,
   formatMath,
   formatOperand,
   formatValue,
@@ -15,10 +16,10 @@ import {
   drawAxis,
   drawPoint,
   findMidpoint,
-  formatDifference,
   formatPair,
   getOtherAxis,
   getSharedMistakeName,
+  isOrigin,
   negatePoint,
   orderByAxis,
   ORIGIN,
@@ -122,7 +123,7 @@ function drawDistanceToEndpoint(random) {
   const [B, offset] = [drawPoint(random, 8), drawPoint(random, 4)];
   const M = translatePoint(B, offset);
   const A = translatePoint(M, offset);
-  if (A.some((coordinate) => Math.abs(coordinate) > 9)) return null;
+  if (isOrigin(A) || isOrigin(M) || A.some((coordinate) => Math.abs(coordinate) > 9)) return null;
   const curves = [createSegment([A, B], { style: 'reference' }), createSegment([ORIGIN, B])];
   const figure = createIllustration({ curves, points: markNamedPoints({ A, M, B }) });
 

@@ -1,5 +1,5 @@
-import { formatOperand, formatRadical } from '../../toolkit';
-import { drawPoint, formatDifference, formatPair, negatePoint, translatePoint } from './coordinates';
+import { formatDifference, formatOperand, formatRadical } from '../../toolkit';
+import { drawPoint, formatPair, negatePoint, translatePoint } from './coordinates';
 
 const formatDistance = (start, end) =>
   `sqrt((${formatDifference(end[0], start[0])})^2 + (${formatDifference(end[1], start[1])})^2)`;

@@ -4,13 +4,14 @@ import {
   createEquivalentStep,
   createPremiseStep,
   formatAlternatives,
+  formatDifference,
   formatMath,
   formatOperand,
   formatRadical,
   formatValue,
   isPerfectSquare,
 } from '../../toolkit';
-import { formatDifference, formatPair, translatePoint } from './coordinates';
+import { formatPair, translatePoint } from './coordinates';
 
 function subtractPoints(start, end, makesMistake) {
   const negativeIndex = start.findIndex((coordinate) => coordinate < 0);
@@ -38,8 +39,9 @@ export function evaluateRoot([dx, dy], makesMistake) {
       answer,
     };
   }
-  const answer = makesMistake('omitRoot', { sum }) ? formatValue(sum) : formatRadical(1, sum);
-  const rootStep = createEqualStep(isPerfectSquare(sum) ? 'takeRoot' : 'simplifyRoot', answer);
+  const omitsRoot = makesMistake('omitRoot', { sum });
+  const answer = omitsRoot ? formatValue(sum) : formatRadical(1, sum);
+  const rootStep = createEqualStep(omitsRoot || isPerfectSquare(sum) ? 'takeRoot' : 'simplifyRoot', answer);
   return { steps: [squareStep, createEqualStep('addSquares', `sqrt(${sum})`), rootStep], answer };
 }
 

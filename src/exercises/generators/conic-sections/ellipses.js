@@ -22,13 +22,14 @@ function drawByFocalDistance(random) {
   return createFromFocalDistance({ shape, center: drawPoint(random, 5), axis: drawAxis(random), a, c });
 }
 
-/** Returns a solve function whose first step, named stepName, states a and b. */
-function createSemiAxesSolver(ellipse, stepName) {
+/** Returns a solve function whose first step, named stepName, states a and b, each computed as formatLength shows. */
+function createSemiAxesSolver(ellipse, stepName, formatLength = String) {
   return (makesMistake) => {
     const usesWholeAxes = makesMistake('useWholeAxes', { a: ellipse.a, b: ellipse.b });
     const [a, b] = [ellipse.a, ellipse.b].map((length) => (usesWholeAxes ? 2 * length : length));
     const { steps, answer } = writeStandardForm(ellipse, { center: ellipse.center, a, b }, makesMistake);
-    return { steps: [createFactStep(stepName, `a = ${a}, b = ${b}`), steps], answer };
+    const [aMath, bMath] = [a, b].map(usesWholeAxes ? String : formatLength);
+    return { steps: [createFactStep(stepName, `a = ${aMath}, b = ${bMath}`), steps], answer };
   };
 }
 
@@ -46,7 +47,7 @@ function createAxesProblem(ellipse) {
   const { center, axis, a, b } = ellipse;
   return {
     prompt: createPrompt('fromAxes', [], { center: formatPair(center), major: 2 * a, minor: 2 * b, context: axis }),
-    solve: createSemiAxesSolver(ellipse, 'halveAxes'),
+    solve: createSemiAxesSolver(ellipse, 'halveAxes', (length) => `${2 * length}/2 = ${length}`),
   };
 }
 

@@ -29,6 +29,7 @@ import statements from './hyperbolasStatements';
 
 const shape = 'hyperbola';
 const MAX_MISTAKEN_B = 18;
+const MAX_CLEARED_TOTAL = 450;
 
 function drawBySemiAxes(random, center, maxSemiAxis) {
   const [a, b] = random.drawDistinct(2, 2, maxSemiAxis);
@@ -41,8 +42,11 @@ function drawByFocalDistance(random, center, maxFocalDistance) {
 }
 
 function createClearedFormProblem(hyperbola) {
+  const cleared = clearDenominators(hyperbola);
+  if (cleared.total > MAX_CLEARED_TOTAL) return null;
+
   function solve(makesMistake) {
-    const { steps, answer } = divideIntoStandardForm({ ...hyperbola, ...clearDenominators(hyperbola) }, makesMistake);
+    const { steps, answer } = divideIntoStandardForm({ ...hyperbola, ...cleared }, makesMistake);
     return { steps: illustrateLastStep(steps, illustrateCentralConic(hyperbola)), answer };
   }
 

@@ -132,12 +132,12 @@ export function createLineAndCircleProblem([x, y], slope) {
 }
 
 /** Returns the points [x, y] for pairs of y and the value of x^2 there. */
-function getPointsAtHeights(heights, makesMistake) {
-  const negativeHeight = heights.find(({ square }) => square < 0);
-  const keepsNegative = negativeHeight && makesMistake('ignoreNegativeSquare', { square: negativeHeight.square });
+function getSolutionPoints(cases, makesMistake) {
+  const negativeCase = cases.find(({ square }) => square < 0);
+  const keepsNegative = negativeCase && makesMistake('ignoreNegativeSquare', { square: negativeCase.square });
   const omitsNegativeRoots = makesMistake('omitNegativeRoots');
   const omitsRoot = makesMistake('omitRoot');
-  return heights.flatMap(({ y, square }) => {
+  return cases.flatMap(({ y, square }) => {
     const usedSquare = keepsNegative ? Math.abs(square) : square;
     const roots = getSquareRoots(omitsRoot ? usedSquare * Math.abs(usedSquare) : usedSquare);
     return (omitsNegativeRoots ? roots.slice(-1) : roots).map((x) => [x, y]);
@@ -168,16 +168,11 @@ export function createParabolaAndCircleProblem(squares, direction) {
   function solve(makesMistake) {
     const coefficients = [1, direction, shift - radiusSquare];
     const { steps, roots } = solveByFactoring(coefficients, makesMistake, { variable: 'y' });
-    const heights = roots.map(Number).map((y) => ({ y, square: shift + direction * y }));
-    const evaluations = heights.map(({ y, square }) => `x^2 = ${shift} ${operator} ${formatOperand(y)} = ${square}`);
-    const xValues = heights.flatMap(({ square }) => getSquareRoots(square));
-    const context = heights.some(({ square }) => square < 0) ? 'negative' : undefined;
-    const { step, answer } = listPoints(
-      'pairWithHeight',
-      getPointsAtHeights(heights, makesMistake),
-      figure,
-      makesMistake,
-    );
+    const cases = roots.map(Number).map((y) => ({ y, square: shift + direction * y }));
+    const evaluations = cases.map(({ y, square }) => `x^2 = ${shift} ${operator} ${formatOperand(y)} = ${square}`);
+    const xValues = cases.flatMap(({ square }) => getSquareRoots(square));
+    const context = cases.some(({ square }) => square < 0) ? 'negative' : undefined;
+    const { step, answer } = listPoints('pairWithY', getSolutionPoints(cases, makesMistake), figure, makesMistake);
     return {
       steps: [
         createPremiseStep('isolateSquare', `x^2 = ${isolated}`),

@@ -22,7 +22,7 @@ import statements from './nonlinearSystemsStatements';
 
 const TANGENT_PROBABILITY = 0.15;
 const NO_SOLUTION_PROBABILITY = 0.15;
-const MAX_GRAPH_HEIGHT = 6;
+const MAX_GRAPH_Y = 6;
 
 function drawGraphedSystem(random) {
   const vertex = [random.drawInteger(-3, 3), random.drawInteger(-5, 5)];
@@ -30,9 +30,9 @@ function drawGraphedSystem(random) {
   const getParabolaPoint = (offset) => [vertex[0] + offset, vertex[1] + scale * offset ** 2];
   const offsets = sortAscending(random.drawDistinct(2, -3, 3));
   const solutions = offsets.map(getParabolaPoint);
-  if (solutions.some(([, y]) => Math.abs(y) > MAX_GRAPH_HEIGHT)) return null;
+  if (solutions.some(([, y]) => Math.abs(y) > MAX_GRAPH_Y)) return null;
   const [[x1, y1], [x2, y2]] = solutions;
-  // Between adjacent crossings, the line is too close to the parabola to tell them apart.
+  // Between adjacent intersections, the line is too close to the parabola to tell them apart.
   if (x2 - x1 === 1) return null;
   const description = createMessage('figures.lineAndParabola', {
     parabolaPoints: formatGridPoints(createRange(-3, 3).map(getParabolaPoint)),
@@ -46,8 +46,13 @@ function drawGraphedSystem(random) {
   function solve(makesMistake) {
     const includesVertex = !offsets.includes(0) && makesMistake('includeVertex', { vertex: formatPair(vertex) });
     const points = includesVertex ? [solutions[0], vertex] : solutions;
-    const { step, answer } = listPoints('readHeights', pairCoordinates(points, makesMistake), undefined, makesMistake);
-    return { steps: [createFactStep('readCrossings', formatAlternatives(points.map(([x]) => x))), step], answer };
+    const { step, answer } = listPoints(
+      'readYCoordinates',
+      pairCoordinates(points, makesMistake),
+      undefined,
+      makesMistake,
+    );
+    return { steps: [createFactStep('readXCoordinates', formatAlternatives(points.map(([x]) => x))), step], answer };
   }
 
   const figure = createGridGraph({ description, curves, points: markGridPoints(solutions) });

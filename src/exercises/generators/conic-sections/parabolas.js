@@ -7,15 +7,16 @@ import {
   createGridGraph,
   createMessage,
   createPrompt,
+  formatDifference,
   formatMath,
   formatOperand,
   formatSolutionSet,
   formatValue,
+  isInteger,
 } from '../../toolkit';
 import {
   drawAxis,
   drawPoint,
-  formatDifference,
   formatGeneralEquation,
   formatPair,
   getOtherAxis,
@@ -193,6 +194,7 @@ function createGeneralFormProblem(parabola) {
       factored: formatMath`${coefficient}(${axis} - ${along})`,
     });
     const shift = completion.rightConstant.neg().div(factorsPartly ? 1 : coefficient);
+    if (!isInteger(shift)) return null;
     const shownVertex = orderByAxis(axis, [shift, completion.squares[0].center]);
     const factorStep = createEquivalentStep('factorRight', formatStandardForm({ ...parabola, vertex: shownVertex }), {
       coefficient,
