@@ -4,12 +4,13 @@ import {
   createFraction,
   createPremiseStep,
   createPrompt,
+  formatDifference,
   formatMath,
   formatValue,
 } from '../../toolkit';
 import statements from './arithmeticSequencesStatements';
 import { findDifference } from './findDifference';
-import { formatDifference, formatSequence, getArithmeticTerm, getArithmeticTerms } from './progressions';
+import { formatSequence, getArithmeticTerm, getArithmeticTerms } from './progressions';
 
 /** Returns the constant term of (n - 1) * difference. */
 function getShift(difference, makesMistake) {

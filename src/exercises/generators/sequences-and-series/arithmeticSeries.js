@@ -6,6 +6,7 @@ import {
   createPremiseStep,
   createPrompt,
   createRange,
+  formatDifference,
   formatMath,
   formatSum,
   formatValue,
@@ -13,7 +14,7 @@ import {
 } from '../../toolkit';
 import statements from './arithmeticSeriesStatements';
 import { findDifference } from './findDifference';
-import { formatDifference, formatSeries, getArithmeticTerm, getArithmeticTerms } from './progressions';
+import { formatSeries, getArithmeticTerm, getArithmeticTerms } from './progressions';
 
 /** Applies S = n(a_1 + a_n)/2 after earlierSteps. first and last are integers. */
 function applySumFormula({ first, last, count, earlierSteps = [] }, makesMistake) {

@@ -1,5 +1,4 @@
-import { createFactStep, formatValue, makeNoMistake } from '../../toolkit';
-import { formatDifference } from './progressions';
+import { createFactStep, formatDifference, formatValue, makeNoMistake } from '../../toolkit';
 
 /** Returns the common difference of an arithmetic progression that starts with the given terms, and its step. */
 export function findDifference([first, second], makesMistake = makeNoMistake) {

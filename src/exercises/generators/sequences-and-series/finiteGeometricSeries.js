@@ -4,24 +4,20 @@ import {
   createFraction,
   createPremiseStep,
   createPrompt,
+  formatDifference,
   formatMath,
   formatValue,
   getDenominator,
+  getNumerator,
   isInteger,
 } from '../../toolkit';
 import { findFirstSigmaTerm } from './findFirstSigmaTerm';
 import { findRatio } from './findRatio';
 import statements from './finiteGeometricSeriesStatements';
-import {
-  formatDifference,
-  formatQuotient,
-  formatScaledPower,
-  formatSeries,
-  getGeometricTerm,
-  getGeometricTerms,
-} from './progressions';
+import { formatQuotient, formatScaledPower, formatSeries, getGeometricTerm, getGeometricTerms } from './progressions';
+import { formatGeneralTerm, readGeneralTerm } from './readGeneralTerm';
 
-const MAX_ANSWER_LENGTH = 8;
+const MAX_SUM_NUMERATOR = 5000;
 
 function evaluatePower(ratio, exponent, makesMistake) {
   const power = ratio.pow(exponent);
@@ -44,24 +40,22 @@ function applySumFormula({ first, ratio, count, earlierSteps = [] }, makesMistak
   const factor = power.neg().add(1);
   const denominator = evaluateDenominator(ratio, makesMistake);
   const omitsFirst = makesMistake('omitFirstTerm', { first });
-  const answer = formatValue(factor.div(denominator).mul(omitsFirst ? 1 : first));
+  const sum = factor.div(denominator).mul(omitsFirst ? 1 : first);
+  if (Math.abs(getNumerator(sum)) > MAX_SUM_NUMERATOR) return null;
+  const answer = formatValue(sum);
   const formatLine = (bracket, divisor) => `S = ${formatQuotient(formatMath`${first}(${bracket})`, divisor)}`;
   const steps = [
     earlierSteps,
     createPremiseStep(
       'applyFormula',
       formatLine(`1 - ${formatMath`${ratio}^${exponent}`}`, formatDifference(1, ratio)),
-      {
-        first,
-        ratio,
-        count,
-      },
+      { first, ratio, count },
     ),
     createEquivalentStep('evaluatePower', formatLine(formatDifference(1, power), formatDifference(1, ratio))),
     createEquivalentStep('subtract', formatLine(factor, denominator)),
     createEquivalentStep('evaluate', `S = ${answer}`),
   ];
-  return answer.length > MAX_ANSWER_LENGTH ? null : { steps, answer };
+  return { steps, answer };
 }
 
 /** Draws an integer ratio of the given sign with a term count that keeps its power workable by hand. */
@@ -96,15 +90,16 @@ function drawGivenValuesProblem(random) {
   };
 }
 
-function createFirstTermsProblem({ first, ratio: trueRatio, count }) {
-  const terms = getGeometricTerms(first, trueRatio);
+function drawGeneralTermProblem(random) {
+  const { ratio, count } = drawRatioAndCount(random, 1);
+  const coefficient = random.drawSigned(2, 10);
 
   function solve(makesMistake) {
-    const { step, ratio } = findRatio(terms, makesMistake);
+    const { step, first } = readGeneralTerm({ coefficient, ratio }, makesMistake);
     return applySumFormula({ first, ratio, count, earlierSteps: step }, makesMistake);
   }
 
-  return { prompt: createPrompt('sumSeries', formatSeries(terms), { termCount: count }), solve };
+  return { prompt: createPrompt('sumSequence', formatGeneralTerm(coefficient, ratio), { termCount: count }), solve };
 }
 
 function drawLastTermProblem(random) {
@@ -136,7 +131,14 @@ function drawFractionRatioProblem(random) {
     [3, 2, 5],
   ]);
   const first = denominator ** (count - random.drawInteger(1, 2)) * random.drawMember([1, 2, 3, 4, 5, 7]);
-  return createFirstTermsProblem({ first, ratio: createFraction(random.drawSign() * numerator, denominator), count });
+  const terms = getGeometricTerms(first, createFraction(random.drawSign() * numerator, denominator));
+
+  function solve(makesMistake) {
+    const { step, ratio } = findRatio(terms, makesMistake);
+    return applySumFormula({ first, ratio, count, earlierSteps: step }, makesMistake);
+  }
+
+  return { prompt: createPrompt('sumSeries', formatSeries(terms), { termCount: count }), solve };
 }
 
 function drawSigmaProblem(random) {
@@ -165,7 +167,7 @@ export default {
 
   problems: [
     drawGivenValuesProblem,
-    (random) => createFirstTermsProblem({ first: random.drawSigned(2, 10), ...drawRatioAndCount(random, 1) }),
+    drawGeneralTermProblem,
     drawLastTermProblem,
     drawFractionRatioProblem,
     drawSigmaProblem,

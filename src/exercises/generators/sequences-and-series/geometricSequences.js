@@ -20,23 +20,38 @@ import {
   getGeometricTerms,
 } from './progressions';
 
-function formatGeneralTerm(first, ratio, makesMistake) {
-  if (makesMistake('multiplyBeforeRaising')) return formatScaledPower(1, createFraction(ratio).mul(first), 'n - 1');
-  if (Number(first) > 1 && makesMistake('swapValues', { first, ratio }))
-    return formatScaledPower(ratio, first, 'n - 1');
-  return formatScaledPower(first, ratio, makesMistake('useIndexAsExponent') ? 'n' : 'n - 1');
+/** Returns the function that formats first * ratio^exponent for an exponent. */
+function getTermFormatter(first, ratio, makesMistake) {
+  if (makesMistake('multiplyBeforeRaising')) {
+    return (exponent) => formatScaledPower(1, createFraction(ratio).mul(first), exponent);
+  }
+  const isSwapped = Number(first) > 1 && makesMistake('swapValues', { first, ratio });
+  const [coefficient, base] = isSwapped ? [ratio, first] : [first, ratio];
+  return (exponent) => formatScaledPower(coefficient, base, exponent);
+}
+
+function concludeGeneralTerm({ first, ratio, formatTerm }, makesMistake) {
+  const answer = formatTerm(makesMistake('useIndexAsExponent') ? 'n' : 'n - 1');
+  return { step: createConclusionStep('substitute', `a_n = ${answer}`, { first, ratio }), answer };
+}
+
+/** Writes the third term as a power after earlierSteps, and then the general term. */
+function generalizeThirdTerm({ first, ratio, earlierSteps }, makesMistake) {
+  const formatTerm = getTermFormatter(first, ratio, makesMistake);
+  const { step, answer } = concludeGeneralTerm({ first, ratio, formatTerm }, makesMistake);
+  return { steps: [earlierSteps, createFactStep('writeThirdTerm', `a_3 = ${formatTerm(2)}`), step], answer };
 }
 
 /** Writes the general term after earlierSteps, and checks it against the term at checkIndex. */
 function writeGeneralTerm({ first, ratio, earlierSteps, checkIndex }, makesMistake) {
-  const answer = formatGeneralTerm(first, ratio, makesMistake);
-  const check = formatMath`a_${checkIndex} = ${formatScaledPower(first, ratio, checkIndex - 1)} = ${getGeometricTerm(first, ratio, checkIndex)}`;
-  const steps = [
-    earlierSteps,
-    createConclusionStep('substitute', `a_n = ${answer}`, { first, ratio }),
-    createFactStep('check', check, { index: checkIndex }, { isAside: true }),
-  ];
-  return { steps, answer };
+  const formatTerm = getTermFormatter(first, ratio, makesMistake);
+  const { step, answer } = concludeGeneralTerm({ first, ratio, formatTerm }, makesMistake);
+  const checkedTerm = getGeometricTerm(first, ratio, checkIndex);
+  const check = formatMath`a_${checkIndex} = ${formatScaledPower(first, ratio, checkIndex - 1)} = ${checkedTerm}`;
+  return {
+    steps: [earlierSteps, step, createFactStep('check', check, { index: checkIndex }, { isAside: true })],
+    answer,
+  };
 }
 
 /** Returns the first term of the sequence whose term at index is term, and the steps that find it. */
@@ -63,19 +78,25 @@ const createProblem = (givens, solve) => ({ prompt: createPrompt('findFormula', 
 function drawFirstTermProblem(random) {
   const ratio = random.drawInteger(2, 7);
   const first = random.drawExcluding(2, 20, [ratio]);
-  const earlierSteps = createFactStep('recallFormula', 'a_n = a_1 r^(n - 1)');
+  const earlierSteps = createFactStep('writeSecondTerm', `a_2 = ${first} * ${ratio}`);
   return createProblem([`a_1 = ${first}`, `r = ${ratio}`], (makesMistake) =>
-    writeGeneralTerm({ first, ratio, earlierSteps, checkIndex: 2 }, makesMistake),
+    generalizeThirdTerm({ first, ratio, earlierSteps }, makesMistake),
   );
 }
 
 function drawRecursiveProblem(random) {
-  const ratio = random.drawSigned(2, 6);
-  const first = random.drawExcluding(-9, 15, [-1, 0, 1, ratio]);
-  const earlierSteps = createFactStep('readRatio', `r = ${ratio}`);
-  return createProblem([`a_1 = ${first}`, formatMath`a_n = ${ratio}a_(n - 1)`], (makesMistake) =>
-    writeGeneralTerm({ first, ratio, earlierSteps, checkIndex: 2 }, makesMistake),
-  );
+  const trueRatio = random.drawSigned(2, 6);
+  const first = random.drawExcluding(-9, 15, [-1, 0, 1, trueRatio]);
+
+  return createProblem([`a_1 = ${first}`, formatMath`a_n = ${trueRatio}a_(n - 1)`], (makesMistake) => {
+    const dropsSign =
+      trueRatio < 0 && makesMistake('sequences-and-series:shared.mistakes.dropRatioSign', { ratio: trueRatio });
+    const ratio = dropsSign ? -trueRatio : trueRatio;
+    return generalizeThirdTerm(
+      { first, ratio, earlierSteps: createFactStep('readRatio', `r = ${ratio}`) },
+      makesMistake,
+    );
+  });
 }
 
 function drawListProblem(random) {
@@ -87,14 +108,16 @@ function drawListProblem(random) {
 
   return createProblem(formatSequence(terms), (makesMistake) => {
     const { step, ratio } = findRatio(terms, makesMistake);
-    return writeGeneralTerm({ first, ratio, earlierSteps: step, checkIndex: 3 }, makesMistake);
+    return generalizeThirdTerm({ first, ratio, earlierSteps: step }, makesMistake);
   });
 }
 
 function drawLaterTermProblem(random) {
   const ratio = createFraction(random.drawSigned(2, 4));
   const index = random.drawInteger(3, ratio.abs().equals(2) ? 6 : 4);
-  const term = getGeometricTerm(random.drawSigned(2, 9), ratio, index);
+  const trueFirst = random.drawSigned(2, 9);
+  if (ratio.equals(trueFirst)) return null;
+  const term = getGeometricTerm(trueFirst, ratio, index);
 
   return createProblem([formatMath`a_${index} = ${term}`, formatMath`r = ${ratio}`], (makesMistake) => {
     const { steps, first } = findFirstTerm({ index, term, ratio }, makesMistake);
@@ -108,6 +131,7 @@ const INDEX_GAP = 3;
 function drawTwoTermProblem(random) {
   const trueRatio = createFraction(random.drawSigned(2, 4));
   const trueFirst = random.drawSigned(2, 9);
+  if (trueRatio.equals(trueFirst)) return null;
   const index = trueRatio.abs().equals(4) ? 2 : random.drawInteger(2, 3);
   const laterIndex = index + INDEX_GAP;
   const [term, laterTerm] = [index, laterIndex].map((n) => getGeometricTerm(trueFirst, trueRatio, n));

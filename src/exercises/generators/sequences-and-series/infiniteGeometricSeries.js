@@ -4,6 +4,7 @@ import {
   createFraction,
   createPremiseStep,
   createPrompt,
+  formatDifference,
   formatMath,
   formatValue,
   getDenominator,
@@ -11,14 +12,10 @@ import {
 import { findFirstSigmaTerm } from './findFirstSigmaTerm';
 import { findRatio } from './findRatio';
 import statements from './infiniteGeometricSeriesStatements';
-import {
-  drawProperFraction,
-  formatDifference,
-  formatQuotient,
-  formatScaledPower,
-  formatSeries,
-  getGeometricTerms,
-} from './progressions';
+import { drawProperFraction, formatQuotient, formatScaledPower, formatSeries, getGeometricTerms } from './progressions';
+import { formatGeneralTerm, readGeneralTerm } from './readGeneralTerm';
+
+const MAX_SUM_DENOMINATOR = 1000;
 
 /** Returns the denominator of the sum formula, as written and as a value. */
 function writeDenominator(ratio, makesMistake) {
@@ -40,12 +37,14 @@ function applySumFormula({ first, ratio, offset = 0, earlierSteps = [] }, makesM
   const seriesSum = factor.mul(first);
   const hasOffset = Number(offset) !== 0;
   const total = hasOffset && makesMistake('omitOffset', { offset }) ? seriesSum : seriesSum.add(offset);
+  if (getDenominator(total) > MAX_SUM_DENOMINATOR) return null;
   const formatLine = (expression) => formatMath`S = ${offset} + ${expression}`;
   const steps = [
     earlierSteps,
     createPremiseStep('applyFormula', formatLine(formatQuotient(first, denominator.work)), {
       first,
-      ...(hasOffset && { context: 'offset', offset }),
+      ratio,
+      ...(hasOffset && { context: 'offset', offset, decimal: String(Number(offset)) }),
     }),
     createEquivalentStep('subtract', formatLine(formatQuotient(first, denominator.value))),
     createEquivalentStep('useReciprocal', formatLine(formatMath`${formatValue(first)} * ${factor}`)),
@@ -64,8 +63,20 @@ function drawGivenValuesProblem(random) {
   };
 }
 
-function drawListProblem(random, sign) {
-  const trueRatio = drawProperFraction(random, 5).mul(sign);
+function drawGeneralTermProblem(random) {
+  const ratio = drawProperFraction(random, 5);
+  const coefficient = getDenominator(ratio) * random.drawInteger(2, 12);
+
+  function solve(makesMistake) {
+    const { step, first } = readGeneralTerm({ coefficient, ratio }, makesMistake);
+    return applySumFormula({ first, ratio, earlierSteps: step }, makesMistake);
+  }
+
+  return { prompt: createPrompt('sumSequence', formatGeneralTerm(coefficient, ratio)), solve };
+}
+
+function drawListProblem(random) {
+  const trueRatio = drawProperFraction(random, 5).mul(random.drawMember([-1, -1, 1]));
   const first = getDenominator(trueRatio) ** 2 * random.drawInteger(1, 12);
   const terms = getGeometricTerms(first, trueRatio);
 
@@ -84,7 +95,6 @@ function drawSigmaProblem(random) {
 
   function solve(makesMistake) {
     const { first, math } = findFirstSigmaTerm({ coefficient, ratio, lower }, makesMistake);
-
     const line = `${math}, r = ${formatValue(ratio)}`;
     return applySumFormula({ first, ratio, earlierSteps: createFactStep('readSigma', line, { lower }) }, makesMistake);
   }
@@ -106,15 +116,14 @@ function drawDecimalProblem(random) {
     const denominator = makesMistake('shiftFirstTerm', { firstTerm }) ? blockScale : 10 * blockScale;
     const usesTenth = block.length === 2 && makesMistake('useTenthAsRatio');
     const ratio = createFraction(1, usesTenth ? 10 : blockScale);
+    const first = createFraction(numerator, denominator);
+    const firstTermLine = [...new Set(['a_1', `${numerator}/${denominator}`, formatValue(first)])].join(' = ');
     const earlierSteps = [
       createFactStep('splitDecimal', `S = 0.${digit} + ${firstTerm} + ${secondTerm} + ...`, { block }),
-      createFactStep('readDecimalSeries', `a_1 = ${numerator}/${denominator}, r = ${formatValue(ratio)}`, { digit }),
+      createFactStep('readDecimalSeries', `${firstTermLine}, r = ${formatValue(ratio)}`, { digit }),
     ];
     const offset = includesDigit ? 0 : createFraction(digit, 10);
-    return applySumFormula(
-      { first: createFraction(numerator, denominator), ratio, offset, earlierSteps },
-      makesMistake,
-    );
+    return applySumFormula({ first, ratio, offset, earlierSteps }, makesMistake);
   }
 
   return { prompt: createPrompt('writeFraction', `0.${digit}${block.repeat(block.length === 1 ? 4 : 3)}...`), solve };
@@ -123,13 +132,7 @@ function drawDecimalProblem(random) {
 export default {
   variables: [],
 
-  problems: [
-    drawGivenValuesProblem,
-    (random) => drawListProblem(random, 1),
-    (random) => drawListProblem(random, -1),
-    drawSigmaProblem,
-    drawDecimalProblem,
-  ],
+  problems: [drawGivenValuesProblem, drawGeneralTermProblem, drawListProblem, drawSigmaProblem, drawDecimalProblem],
 
   statements,
 

@@ -1,4 +1,4 @@
-import { createFraction, createRange, formatMath, formatOperand, formatSum, formatValue } from '../../toolkit';
+import { createFraction, createRange, formatMath, formatSum, formatValue } from '../../toolkit';
 
 const SHOWN_TERM_COUNT = 3;
 
@@ -34,8 +34,6 @@ export function formatSeries(terms, lastTerm) {
 /** Formats coefficient * base^exponent. An exponent of 1 is left out. */
 export const formatScaledPower = (coefficient, base, exponent) =>
   exponent === 1 ? formatMath`${coefficient}(${base})` : formatMath`${coefficient}${formatMath`${base}^${exponent}`}`;
-
-export const formatDifference = (minuend, subtrahend) => `${formatValue(minuend)} - ${formatOperand(subtrahend)}`;
 
 export const formatQuotient = (dividend, divisor) => formatMath`${formatValue(dividend)}/${formatValue(divisor)}`;
 

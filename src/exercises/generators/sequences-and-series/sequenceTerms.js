@@ -137,25 +137,28 @@ function drawFirstOrderProblem(random) {
   return createRecursiveProblem({ initialTerms: [random.drawSigned(2, 6)], rule, index, computeTerm });
 }
 
+/** In the rule, lag 1 is a_(n - 1) and lag 2 is a_(n - 2). */
 function drawSecondOrderProblem(random) {
-  const [nearFactor, farFactor] = [random.drawInteger(2, 3), random.drawMember([-4, -3, -2, -1, 1, 2])];
+  const [lag1Coefficient, lag2Coefficient] = [random.drawInteger(2, 3), random.drawMember([-4, -3, -2, -1, 1, 2])];
   const index = 5;
 
   function computeTerm(terms, makesMistake) {
     const n = terms.length + 1;
     const previousTerms = terms.slice(-2);
-    const [far, near] = makesMistake('swapPreviousTerms') ? previousTerms.reverse() : previousTerms;
-    const nearValue = n === index && makesMistake('useIndexAsTerm') ? n - 1 : near;
-    const farValue = n > 3 && makesMistake('reuseFirstTerm', { n, earlierIndex: n - 2 }) ? terms[0] : far;
-    const farTerm =
-      Math.abs(farFactor) === 1 ? formatOperand(farValue) : formatMath`${Math.abs(farFactor)}(${farValue})`;
+    const [lag2Term, lag1Term] = makesMistake('swapPreviousTerms') ? previousTerms.reverse() : previousTerms;
+    const lag1Value = n === index && makesMistake('useIndexAsTerm') ? n - 1 : lag1Term;
+    const lag2Value = n > 3 && makesMistake('reuseFirstTerm', { n, earlierIndex: n - 2 }) ? terms[0] : lag2Term;
+    const lag2Product =
+      Math.abs(lag2Coefficient) === 1
+        ? formatOperand(lag2Value)
+        : formatMath`${Math.abs(lag2Coefficient)}(${lag2Value})`;
     return {
-      work: `${formatMath`${nearFactor}(${nearValue})`} ${farFactor < 0 ? '-' : '+'} ${farTerm}`,
-      value: nearFactor * nearValue + farFactor * farValue,
+      work: `${formatMath`${lag1Coefficient}(${lag1Value})`} ${lag2Coefficient < 0 ? '-' : '+'} ${lag2Product}`,
+      value: lag1Coefficient * lag1Value + lag2Coefficient * lag2Value,
     };
   }
 
-  const rule = formatMath`${nearFactor}a_(n - 1) + ${farFactor}a_(n - 2)`;
+  const rule = formatMath`${lag1Coefficient}a_(n - 1) + ${lag2Coefficient}a_(n - 2)`;
   return createRecursiveProblem({ initialTerms: random.drawDistinct(2, -3, 5, [0]), rule, index, computeTerm });
 }
 
