@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
+import { MathText } from '../../components/math';
 import { AppText, Card, Pill, Row } from '../../components/ui';
 import { getTopic } from '../../content';
 import useIsLargeText from '../../hooks/useIsLargeText';
@@ -9,6 +10,12 @@ const Container = styled(Card)`
   gap: ${({ theme }) => theme.spacing.xs}px;
   width: ${({ $width }) => $width}px;
   background-color: ${({ theme, $isLeading }) => ($isLeading ? theme.colors.primary : theme.colors.surface)};
+`;
+
+const Formula = styled.View`
+  flex-grow: 1;
+  justify-content: center;
+  min-height: 36px;
 `;
 
 /** reason is placement, weak or next. The leading card is filled, as the main action of the Map. */
@@ -42,6 +49,9 @@ export default function SuggestionCard({ subtopic, reason, isLeading, width, onP
       <AppText variant="title" color={textColor} maxFontSizeMultiplier={1.5}>
         {name}
       </AppText>
+      <Formula>
+        <MathText color={textColor} isDeferred>{`\`${t(subtopic.formulaKey)}\``}</MathText>
+      </Formula>
     </Container>
   );
 }
