@@ -32,6 +32,7 @@ function createGraphProblem(a, h, k) {
     formula: formatMath`${k} + ${a}/(x - ${h})`,
     poles: [h],
     line: [0, k],
+    halfSpan: 7,
     description: createMessage('figures.branches', { center: formatPoint(h, k) }),
   });
 
@@ -127,7 +128,7 @@ function createSlantProblem(quotient, remainder, pole) {
         'concludeSlant',
         answer,
         {},
-        { figure: createAsymptoteGraph({ formula, poles: [pole], line }) },
+        { figure: createAsymptoteGraph({ formula, poles: [pole], line, halfSpan: 12 }) },
       ),
     ];
     return { steps, answer };

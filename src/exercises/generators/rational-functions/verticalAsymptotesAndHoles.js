@@ -133,7 +133,7 @@ export default {
 
   problems: [
     (random) => {
-      const [constant, distance] = random.drawDistinct(2, 1, 9);
+      const [constant, distance] = random.drawDistinct(2, 1, 8);
       return createAsymptoteProblem({ constant, poles: [random.drawSign() * distance] });
     },
     (random) => {
