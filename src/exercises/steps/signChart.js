@@ -41,11 +41,14 @@ export function createFactor(polynomial, { power = 1, isDenominator = false, zer
 
 const formatPower = (base, power) => (power === 1 ? base : `${base}^${power}`);
 
+/** Returns the factors of the numerator and those of the denominator. */
+function partitionFactors(factors) {
+  return [false, true].map((isDenominator) => factors.filter((factor) => factor.isDenominator === isDenominator));
+}
+
 /** Formats factors as a product or a quotient, with formatBase(factor) in place of each polynomial. */
 function formatQuotient(factors, formatBase) {
-  const [numerator, denominator] = [false, true].map((isDenominator) =>
-    factors.filter((factor) => factor.isDenominator === isDenominator),
-  );
+  const [numerator, denominator] = partitionFactors(factors);
   const formatProduct = (members) => members.map((factor) => formatPower(formatBase(factor), factor.power)).join('');
   if (denominator.length === 0) return formatProduct(numerator);
   return `${formatProduct(numerator)}/${denominator.length > 1 ? `(${formatProduct(denominator)})` : formatProduct(denominator)}`;
@@ -162,7 +165,7 @@ function describeEndpoints(boundaries, isIncluded) {
 }
 
 /** Returns intervals, without the one that holds a single value if the learner overlooks it. */
-function chooseListedIntervals(intervals, makesMistake) {
+export function chooseListedIntervals(intervals, makesMistake) {
   const isolated = intervals.length > 1 && intervals.find(({ from, to }) => Number(from) === Number(to));
   if (!isolated) return intervals;
   const values = { value: isolated.from, set: formatIntervals([isolated]) };
@@ -233,9 +236,10 @@ export function solveBySignChart(inequality, makesMistake) {
   const { factors } = inequality;
   const boundaries = findBoundaries(factors, makesMistake);
   const isRational = factors.some((factor) => factor.isDenominator);
-  const equations = isRational
-    ? factors.map(({ math }) => `${math} = 0`).join(' or ')
-    : `${formatFactors(factors)} = 0`;
+  const equations = partitionFactors(factors)
+    .filter((members) => members.length > 0)
+    .map((members) => `${formatFactors(members.map((factor) => ({ ...factor, isDenominator: false })))} = 0`)
+    .join(' or ');
   const boundaryStep = createFactStep(
     'signChart:steps.findCriticalValues',
     `${equations} => ${formatValueList(boundaries.map(({ value }) => value))}`,

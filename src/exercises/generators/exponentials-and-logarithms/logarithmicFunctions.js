@@ -71,7 +71,7 @@ function createGraphProblem({ base, h, k, direction }) {
     else if (makesMistake('startAtPoint', { point: first })) boundary = points[0].x;
     else if (makesMistake('includeAsymptote', { h })) symbol = `${strictSymbol}=`;
     const step = createEquivalentStep('readAsymptote', `x ${symbol} ${boundary}`, { h, context });
-    return concludeDomain(step, [createRay(symbol, boundary)]);
+    return concludeDomain(step, [createRay(symbol, boundary)], 'concludeFromGraph');
   }
 
   return { prompt: createPrompt('fromGraph'), figure, solve };

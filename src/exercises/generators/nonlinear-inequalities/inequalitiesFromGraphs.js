@@ -1,4 +1,5 @@
 import {
+  chooseListedIntervals,
   createIntervalConclusion,
   formatInequalities,
   formatValueList,
@@ -101,7 +102,9 @@ function createProblem(comparison, symbol) {
     const parts = misreading ?? selectIntervals(boundaries, selected, () => !isStrict(symbol));
     const intervals = parts.length > 1 && makesMistake('omitInterval', { line }) ? parts.slice(1) : parts;
     const togglesEndpoints = !misreading && makesMistake('toggleEndpoints', { symbol, line, context: strictness });
-    const finalIntervals = togglesEndpoints ? selectIntervals(boundaries, selected, () => isStrict(symbol)) : intervals;
+    const finalIntervals = togglesEndpoints
+      ? selectIntervals(boundaries, selected, () => isStrict(symbol))
+      : chooseListedIntervals(intervals, makesMistake);
     const excludesEndpoints = isStrict(symbol) !== togglesEndpoints;
     const conclusion = createIntervalConclusion(finalIntervals, excludesEndpoints ? 'strictGraph' : 'inclusiveGraph');
     const inputs = formatValueList(boundaries.map(({ value }) => value));
