@@ -13,7 +13,7 @@ function tidySteps(steps, prompt) {
 /** Solves problem while making the mistakes named in mistakeNames. Returns null if they lead to no answer. */
 export function solveWithMistakes(problem, mistakeNames) {
   const solution = problem.solve((name) => mistakeNames.includes(name));
-  return solution && { answer: solution.answer, steps: tidySteps(solution.steps, problem.prompt) };
+  return solution && { ...solution, steps: tidySteps(solution.steps, problem.prompt) };
 }
 
 /**

@@ -23,11 +23,15 @@ function createWrongAnswerList(problem, solution, answerFormat, random) {
 
   function addMistakes(mistakes) {
     const names = mistakes.map((mistake) => mistake.name);
-    const answer = solveWithMistakes(problem, names)?.answer;
+    const { answer, isDistractor = true } = solveWithMistakes(problem, names) ?? {};
     const knownAnswers = [solution.answer, ...entries.map((entry) => entry.answer)];
     if (!answer || knownAnswers.includes(answer)) return;
     if (knownAnswers.some((knownAnswer) => areSameAnswer(answer, knownAnswer, answerFormat))) return;
-    entries.push({ answer, explanation: explainMistakes(mistakes), isDistractor: hasRequiredForm(answer) });
+    entries.push({
+      answer,
+      explanation: explainMistakes(mistakes),
+      isDistractor: isDistractor && hasRequiredForm(answer),
+    });
   }
 
   const getDistractors = () => entries.filter((entry) => entry.isDistractor).map((entry) => entry.answer);

@@ -168,8 +168,11 @@ function solveSquare({ variable, center }, radicand, makesMistake) {
   const radical = formatRadical(createFraction(1, denominator), integerRadicand);
   const omitsNegativeRoot = makesMistake(getMistakeName('omitNegativeRoot'), { radicand, radical });
   const sign = omitsNegativeRoot ? '+' : '±';
+  const formatRoots = (root) => formatMath`${base} = ${omitsNegativeRoot ? '' : '±'}${root}`;
+  const context = isPerfectSquare(denominator) ? undefined : 'rationalize';
   const steps = [
-    createLine('takeRoots', formatMath`${base} = ${omitsNegativeRoot ? '' : '±'}${radical}`),
+    createLine('takeRoots', formatRoots(`sqrt(${formatValue(radicand)})`)),
+    createLine('simplifyRoot', formatRoots(radical), { radicand, radical, context }),
     createLine('isolate', formatMath`${variable} = ${center} ${sign} ${radical}`),
   ];
   const selectRoots = (roots) => (omitsNegativeRoot ? roots.slice(1) : roots);

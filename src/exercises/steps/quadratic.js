@@ -132,9 +132,10 @@ function simplifyFormula({ offset, discriminant, denominator }, { variable, isCo
   }
   const radical = createConjugateRoots(0, discriminant, 1).roots[1];
   const { combined, roots } = createConjugateRoots(offset, discriminant, denominator);
+  const lastStepName = discriminant > 0 ? 'cancelCommonFactor' : 'reduce';
   const steps = [
     createLine('simplifyRoot', formatMath`${offset} ± ${radical}`, { discriminant, radical }),
-    createEquivalentStep('quadratic:steps.reduce', `${variable} = ${combined}`, { denominator }),
+    createEquivalentStep(`quadratic:steps.${lastStepName}`, `${variable} = ${combined}`, { denominator }),
   ];
   return { steps, roots };
 }

@@ -193,7 +193,8 @@ export function concludeSystem({ steps, values, firstFound }, makesMistake, vari
   if (!values) return { steps: [steps, createConclusionStep('systems:steps.noSolution', '{}')], answer: '{}' };
   if (makesMistake('systems:mistakes.stopAtOneUnknown', { variable: firstFound.variable })) {
     const answer = formatSolutionSet([firstFound.value]);
-    return { steps: [firstFound.steps, createConclusionStep('systems:steps.writeSolution', answer)], answer };
+    const conclusion = createConclusionStep('systems:steps.writeSolution', answer);
+    return { steps: [firstFound.steps, conclusion], answer, isDistractor: false };
   }
   const names = { first: variables[0], second: variables[1] };
   const pair = formatPoint(...(makesMistake('systems:mistakes.swapUnknowns', names) ? [...values].reverse() : values));

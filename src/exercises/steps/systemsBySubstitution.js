@@ -3,6 +3,7 @@ import {
   createFactStep,
   createImpliedStep,
   formatMath,
+  formatOperand,
   formatStandardForm,
   formatSum,
   makeNoMistake,
@@ -62,8 +63,12 @@ function evaluateIsolated({ isolated, variables, knownValue }, makesMistake) {
   const { index, slope, intercept } = isolated;
   const [unknown, variable] = [variables[index], variables[1 - index]];
   const input = getSubstitutedValue(knownValue, variable, makesMistake);
-  const work = formatMath`${slope}(${input}) + ${intercept}`;
-  const result = input.mul(slope).add(intercept);
+  const addsCoefficient =
+    slope > 1 && makesMistake('systems:mistakes.addCoefficient', { coefficient: slope, variable });
+  const work = addsCoefficient
+    ? formatMath`${slope} + ${formatOperand(input)} + ${intercept}`
+    : formatMath`${slope}(${input}) + ${intercept}`;
+  const result = (addsCoefficient ? input.add(slope) : input.mul(slope)).add(intercept);
   const mistakeValues = { variable: unknown, evaluation: formatMath`${work} = ${result}` };
   const value = makesMistake('systems:mistakes.flipSecondValueSign', mistakeValues) ? result.neg() : result;
   const values = { unknown, variable, equation: formatIsolated(isolated, variables) };

@@ -52,7 +52,11 @@ function choosePerpendicularSlope(given, makesMistake) {
 }
 
 const PARALLEL = { name: 'parallel', stepName: 'keepSlope', chooseSlope: chooseParallelSlope };
-const PERPENDICULAR = { name: 'perpendicular', stepName: 'turnSlope', chooseSlope: choosePerpendicularSlope };
+const PERPENDICULAR = {
+  name: 'perpendicular',
+  stepName: 'takeNegativeReciprocal',
+  chooseSlope: choosePerpendicularSlope,
+};
 
 function writeLineThroughIntercept({ point, slope, givenLine }, makesMistake) {
   const values = { point: formatPoint(...point) };

@@ -48,7 +48,7 @@ export function findLineThroughPoint(point, slope, makesMistake) {
   return {
     steps: [
       createPremiseStep('lines:shared.steps.writePointSlope', substitution, values),
-      createEquivalentStep('lines:shared.steps.tidySigns', formatPointSlope(writtenPoint, slope)),
+      createEquivalentStep('lines:shared.steps.simplifySigns', formatPointSlope(writtenPoint, slope)),
       steps,
     ],
     answer: formatSlopeIntercept(slope, intercept),

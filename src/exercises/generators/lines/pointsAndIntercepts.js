@@ -150,7 +150,7 @@ function createBothInterceptsProblem(point, slope) {
       xIntercept.steps,
       createConclusionStep('writeBoth', answer),
     ];
-    return { steps, answer };
+    return { steps, answer, isDistractor: answerPoints.length === points.length };
   }
   return { prompt: createPrompt('findBoth', formatPointSlope(point, slope)), solve };
 }

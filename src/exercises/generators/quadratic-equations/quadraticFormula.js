@@ -70,7 +70,7 @@ function createProductProblem([a, b, c]) {
 function createFractionProblem([leftDivisor, rightDivisor], [leftShift, rightShift]) {
   const left = [rightDivisor, rightDivisor * leftShift, 0];
   const right = [leftDivisor, leftDivisor * rightShift];
-  if (getDiscriminant(subtractPolynomials(left, right)) <= 0) return null;
+  if (leftShift === rightShift || getDiscriminant(subtractPolynomials(left, right)) <= 0) return null;
   const clearedEquation = formatMath`${rightDivisor}x(x + ${leftShift}) = ${leftDivisor}(x + ${rightShift})`;
   return createProblem(left, right, {
     equation: formatMath`x(x + ${leftShift})/${leftDivisor} = (x + ${rightShift})/${rightDivisor}`,

@@ -2,6 +2,7 @@ import { factorQuadratic } from '../../steps/quadratic';
 import {
   createConclusionStep,
   createEquivalentStep,
+  createFactStep,
   createFraction,
   createPremiseStep,
   createPrompt,
@@ -38,11 +39,11 @@ const PYTHAGOREAN_TRIPLES = [
   [20, 21, 29],
 ];
 
-function solveQuadraticModel({ left, right }, makesMistake) {
+function solveQuadraticModel({ left, right, expansionName = 'distribute' }, makesMistake) {
   const coefficients = subtractPolynomials(left, [right]);
   const { steps: factoringSteps, roots } = factorQuadratic(coefficients, makesMistake);
   const steps = [
-    createEquivalentStep('expand', `${formatPolynomial(left)} = ${right}`),
+    createEquivalentStep(expansionName, `${formatPolynomial(left)} = ${right}`),
     createEquivalentStep('quadratic-equations:shared.steps.collectTerms', `${formatPolynomial(coefficients)} = 0`),
     factoringSteps,
     createEquivalentStep('solveFactors', formatAlternatives(roots)),
@@ -54,7 +55,7 @@ function solveQuadraticModel({ left, right }, makesMistake) {
 function solveLinearModel({ left: [slope, constant], right }) {
   const root = createFraction(right - constant, slope);
   const steps = [
-    createEquivalentStep('solveLinear', formatMath`${createFraction(slope)}x = ${right - constant}`),
+    createEquivalentStep('isolateTerm', formatMath`${createFraction(slope)}x = ${right - constant}`),
     createEquivalentStep('solveLinear', formatMath`x = ${root}`),
   ];
   return { steps, roots: [root] };
@@ -62,7 +63,7 @@ function solveLinearModel({ left: [slope, constant], right }) {
 
 function selectAnswer(roots, difference, makesMistake) {
   const [smallestRoot, largestRoot] = [roots[0], roots[roots.length - 1]];
-  if (smallestRoot.lt(0) && makesMistake('keepNegative', { negative: smallestRoot })) return smallestRoot;
+  if (smallestRoot.lt(0) && makesMistake('keepNegative')) return smallestRoot;
   return difference && makesMistake('answerLarger', { difference }) ? largestRoot.add(difference) : largestRoot;
 }
 
@@ -81,6 +82,7 @@ function createProblem(situation) {
         createPremiseStep(name, model.equation, values),
         model.rewritingStep,
         steps,
+        roots[0].lt(0) && createFactStep('discardNegative', formatMath`${roots[0]} < 0`, {}, { isAside: true }),
         createConclusionStep('selectSolution', `x = ${answer}`),
       ],
       answer,
@@ -99,7 +101,8 @@ function drawBorder(random, name, { minWidth, maxBorderWidth }) {
   const width = minWidth + random.drawInteger(0, 3);
   return createBorder(name, {
     width,
-    length: width + random.drawInteger(2, 5),
+    // An even difference makes the equation monic once it is divided by 4.
+    length: width + 2 * random.drawInteger(1, 3),
     borderWidth: random.drawInteger(1, maxBorderWidth),
   });
 }

@@ -1,8 +1,9 @@
 import { createEquivalentStep, formatMath, formatPolynomial, multiplyPolynomials } from '../../toolkit';
 
 // A situation has a name, the values that its prompt shows, and buildModel(makesMistake). A model is an equation in x
-// whose sides come to the polynomial left and the number right, after rewritingStep if it has one. difference is set
-// where the story has a second quantity, x + difference.
+// whose sides come to the polynomial left and the number right, after rewritingStep if it has one. expansionName names
+// the step that gets there, if it is not a distribution. difference is set where the story has a second quantity,
+// x + difference.
 
 /** Returns the model of x times (slope * x + difference) = total. */
 function buildProductModel({ slope = 1, difference, total }, makesMistake) {
@@ -67,6 +68,7 @@ export function createRightTriangle(name, [shorterLeg, longerLeg, hypotenuse]) {
             formatMath`x^2 + x^2 + ${2 * difference}x + ${difference ** 2} = ${hypotenuse ** 2}`,
             { middleTerm: formatMath`${2 * difference}x` },
           ),
+          expansionName: 'combineLikeTerms',
           left: [2, 2 * difference, difference ** 2],
           right: hypotenuse ** 2,
         };
@@ -112,6 +114,7 @@ export function createBorder(name, { width, length, borderWidth }) {
     const sideCount = makesMistake('borderOnOneSide') ? 1 : 2;
     return {
       equation: formatMath`(${width} + ${sideCount}x)(${length} + ${sideCount}x) = ${innerArea} + ${total}`,
+      expansionName: 'multiplyBinomials',
       left: multiplyPolynomials([sideCount, width], [sideCount, length]),
       right: innerArea + total,
     };

@@ -1,6 +1,7 @@
 import {
   createEquivalenceStatement,
   createEquivalentStep,
+  createFraction,
   createPrompt,
   formatAlternatives,
   formatMath,
@@ -136,7 +137,13 @@ export default {
     isolateFirst(random, isTrue) {
       const [factor, root] = random.drawDistinct(2, 2, 5);
       const result = `${isTrue ? factor : factor ** 2}x = ±${factor * root}`;
-      return createEquivalenceStatement(`${factor ** 2}x^2 = ${(factor * root) ** 2}`, result, { square: root ** 2 });
+      const values = {
+        coefficient: factor ** 2,
+        square: root ** 2,
+        root,
+        resultRoot: createFraction(root, isTrue ? 1 : factor),
+      };
+      return createEquivalenceStatement(`${factor ** 2}x^2 = ${(factor * root) ** 2}`, result, values);
     },
     shiftedSquare(random, isTrue) {
       const [center, root] = random.drawDistinct(2, 2, 9);

@@ -19,27 +19,28 @@ import {
 
 const EDGE_SOLUTION_PROBABILITY = 0.35;
 
-// A trap is a mistake's name, the half-plane that its point fails, and isTempting(point), which tells why it is chosen.
+// A distractor rule has a mistake's name, failedHalfPlane, which its point is outside of, and matchesPoint(point), which
+// tells whether the mistake would accept that point.
 
-function getSingleTraps([halfPlane]) {
-  const traps = {
+function getSingleDistractorRules([halfPlane]) {
+  const predicates = {
     chooseBoundaryPoint: (point) => isOnEdge(halfPlane, point),
     swapCoordinates: ([x, y]) => containsPoint(halfPlane, [y, x]),
     dropSigns: (point) => containsPoint(halfPlane, point.map(Math.abs)),
     chooseOppositeSide: (point) => !isOnEdge(halfPlane, point),
   };
-  return Object.entries(traps).map(([name, isTempting]) => ({ name, failed: halfPlane, isTempting }));
+  return Object.entries(predicates).map(([name, matchesPoint]) => ({ name, failedHalfPlane: halfPlane, matchesPoint }));
 }
 
-function getSystemTraps([first, second]) {
+function getSystemDistractorRules([first, second]) {
   const [dashed, solid] = isStrict(first.symbol) ? [first, second] : [second, first];
   return [
-    { name: 'testFirstOnly', failed: second, isTempting: (point) => containsPoint(first, point) },
-    { name: 'testSecondOnly', failed: first, isTempting: (point) => containsPoint(second, point) },
+    { name: 'testFirstOnly', failedHalfPlane: second, matchesPoint: (point) => containsPoint(first, point) },
+    { name: 'testSecondOnly', failedHalfPlane: first, matchesPoint: (point) => containsPoint(second, point) },
     {
       name: 'chooseBoundaryPoint',
-      failed: dashed,
-      isTempting: (point) => isOnEdge(dashed, point) && containsPoint(solid, point),
+      failedHalfPlane: dashed,
+      matchesPoint: (point) => isOnEdge(dashed, point) && containsPoint(solid, point),
     },
   ];
 }
@@ -53,12 +54,12 @@ export function drawPointProblem(random, halfPlanes) {
   if (!solution) return null;
 
   const isSystem = halfPlanes.length > 1;
-  const wrongChoices = (isSystem ? getSystemTraps(halfPlanes) : getSingleTraps(halfPlanes))
-    .map(({ name, failed, isTempting }) => {
+  const wrongChoices = (isSystem ? getSystemDistractorRules(halfPlanes) : getSingleDistractorRules(halfPlanes))
+    .map(({ name, failedHalfPlane, matchesPoint }) => {
       const point = random
         .shuffle(points)
-        .find((candidate) => !containsPoint(failed, candidate) && isTempting(candidate));
-      return point && { name, point, test: formatEvaluatedTest(failed, point) };
+        .find((candidate) => !containsPoint(failedHalfPlane, candidate) && matchesPoint(candidate));
+      return point && { name, point, test: formatEvaluatedTest(failedHalfPlane, point) };
     })
     .filter(Boolean);
 

@@ -45,5 +45,5 @@ export function concludeAndCheck(result, formatChecks, makesMistake) {
   if (!solution || !result.values) return solution;
   const math = `system(${formatChecks(result.values).join(', ')})`;
   const check = createFactStep('systems-of-equations:shared.steps.check', math, {}, { isAside: true });
-  return { steps: [solution.steps, check], answer: solution.answer };
+  return { ...solution, steps: [solution.steps, check] };
 }

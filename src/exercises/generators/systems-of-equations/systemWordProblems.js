@@ -28,10 +28,12 @@ const MAX_TRIP_TIME = 6;
 const MAX_TRIP_DISTANCE = 360;
 
 /** Returns null for a mistake that leads to quantities which the situation rules out. */
-function concludeStory(setupSteps, result, makesMistake) {
+function concludeWordProblem(setupSteps, result, makesMistake) {
   const isPossible = (value) => isInteger(value) && value.gt(0) && value.lte(MAX_VALUE);
   if (!result || !(result.values ?? []).every(isPossible)) return null;
-  return concludeSystem(prependSteps(result, setupSteps), makesMistake);
+  const solution = concludeSystem(prependSteps(result, setupSteps), makesMistake);
+  // The prompt asks for a pair, which rules out the empty set.
+  return result.values ? solution : { ...solution, isDistractor: false };
 }
 
 const createTotalStep = (total) => createPremiseStep('writeTotal', `x + y = ${total}`, { total }, ASIDE);
@@ -44,9 +46,10 @@ function createDifferenceProblem(context, [x, y]) {
     const equations = [[1, 1, total], second];
     const steps = [
       createTotalStep(total),
-      createPremiseStep('writeDifference', formatSystem(equations), { difference }),
+      createPremiseStep('writeDifference', formatStandardForm(second), { difference }, ASIDE),
+      createPremiseStep('writeSystem', formatSystem(equations)),
     ];
-    return concludeStory(steps, solveByElimination({ equations }, makesMistake), makesMistake);
+    return concludeWordProblem(steps, solveByElimination({ equations }, makesMistake), makesMistake);
   }
   return { prompt: createPrompt('difference', [], { total, difference, context }), solve };
 }
@@ -57,11 +60,12 @@ function createMultipleProblem(context, factor, y) {
 
   function solveWithSecondLine(line, result, makesMistake) {
     const system = `system(${formatStandardForm(equation)}, ${line})`;
-    return concludeStory(
-      [createTotalStep(total), createPremiseStep('writeMultiple', system, { factor })],
-      result,
-      makesMistake,
-    );
+    const steps = [
+      createTotalStep(total),
+      createPremiseStep('writeMultiple', line, { factor }, ASIDE),
+      createPremiseStep('writeSystem', system),
+    ];
+    return concludeWordProblem(steps, result, makesMistake);
   }
 
   function solve(makesMistake) {
@@ -93,7 +97,7 @@ function createPriceProblem(context, { a, b, c, d }, prices) {
       createPremiseStep('writeFirstPurchase', formatStandardForm(first), {}, ASIDE),
       createPremiseStep('writePurchases', formatSystem(equations)),
     ];
-    return concludeStory(steps, solveByElimination({ equations }, makesMistake), makesMistake);
+    return concludeWordProblem(steps, solveByElimination({ equations }, makesMistake), makesMistake);
   }
   const values = { a, b, c, d, firstCost: first[2], secondCost: second[2], context };
   return { prompt: createPrompt('prices', [], values), solve };
@@ -105,11 +109,15 @@ function createCountProblem(context, [a, b], [x, y]) {
 
   function solve(makesMistake) {
     const equations = [
-      [a, makesMistake('mixCountAndValue', { b, total }) ? 1 : b, total],
+      [a, makesMistake('mixCountAndValue', { b, total, context }) ? 1 : b, total],
       [1, 1, itemCount],
     ];
-    const steps = [createTotalStep(itemCount), createPremiseStep('writeValue', formatSystem(equations), { a, b })];
-    return concludeStory(steps, solveByElimination({ equations }, makesMistake), makesMistake);
+    const steps = [
+      createTotalStep(itemCount),
+      createPremiseStep('writeValue', formatStandardForm(equations[0]), { a, b, total, context }, ASIDE),
+      createPremiseStep('writeSystem', formatSystem(equations)),
+    ];
+    return concludeWordProblem(steps, solveByElimination({ equations }, makesMistake), makesMistake);
   }
   return { prompt: createPrompt('counts', [], { a, b, itemCount, total, context }), solve };
 }
@@ -128,6 +136,7 @@ function createCurrentProblem(context, { speed, current, distance }) {
     ];
     const steps = [
       createPremiseStep('writeFastTrip', fastTrip, {}, ASIDE),
+      createPremiseStep('writeSlowTrip', slowTrip, {}, ASIDE),
       createPremiseStep('writeTrips', `system(${fastTrip}, ${slowTrip})`),
       createEquivalentStep('divideByTime', formatSystem(equations)),
     ];
@@ -135,7 +144,7 @@ function createCurrentProblem(context, { speed, current, distance }) {
       const answer = formatSolutionSet([formatPoint(fastSpeed, slowSpeed)]);
       return { steps: [steps, createConclusionStep('systems:steps.writeSolution', answer)], answer };
     }
-    return concludeStory(steps, solveByElimination({ equations }, makesMistake), makesMistake);
+    return concludeWordProblem(steps, solveByElimination({ equations }, makesMistake), makesMistake);
   }
   return { prompt: createPrompt('current', [], { distance, fastTime, slowTime, context }), solve };
 }

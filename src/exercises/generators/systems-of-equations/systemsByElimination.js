@@ -68,6 +68,12 @@ function drawRow(random) {
   return getGcd(...row) === 1 ? row : drawRow(random);
 }
 
+/** Draws a row that shares no coefficient, or its opposite, with otherRow. */
+function drawRowToScale(random, otherRow) {
+  const row = drawRow(random);
+  return needsScaling([row, otherRow]) ? row : drawRowToScale(random, otherRow);
+}
+
 export default {
   variables: ['x', 'y'],
 
@@ -98,8 +104,9 @@ export default {
     (random) => {
       const [row, solution] = [drawRow(random), drawSolution(random, -5, 5)];
       const options = { mayBeEmpty: true };
-      if (!random.drawBoolean(NO_SOLUTION_PROBABILITY))
-        return createSolvableProblem([row, drawRow(random)], solution, options);
+      if (!random.drawBoolean(NO_SOLUTION_PROBABILITY)) {
+        return createSolvableProblem([row, drawRowToScale(random, row)], solution, options);
+      }
       const [a, b, c] = createEquation(...row, solution);
       const factor = random.drawSigned(2, 3);
       return createProblem(

@@ -130,7 +130,11 @@ function createPlottingProblem(drawnLine, givenLine, standardForm) {
     if (!isReadable || Math.abs(line.intercept) > MAX_MISREAD_COORDINATE) return null;
     const figure = crossing ? createTwoLineGraph([drawnLine, line], [crossing]) : undefined;
     const point = choosePoint([drawnLine, line], makesMistake, { mayBeParallel: Boolean(standardForm) });
-    return concludeWithPoint([solved.steps, steps], point, { figure });
+    // Only the prompt of a standard form offers the empty set as an answer.
+    return {
+      ...concludeWithPoint([solved.steps, steps], point, { figure }),
+      isDistractor: Boolean(point ?? standardForm),
+    };
   }
 
   const [first, second] = points.map((point) => formatPoint(...point));
