@@ -86,10 +86,14 @@ function readMultiplicities(factors, makesMistake) {
 }
 
 function readFactorZeros(zeros, makesMistake) {
-  const largestZero = Math.max(...zeros);
-  const values = { zero: largestZero, factor: formatZeroFactor(largestZero) };
+  // Opposite zeros exchange their factors when the signs change, so neither can illustrate a sign mistake.
+  const unpairedZeros = zeros.filter((zero) => !zeros.includes(-zero));
+  if (unpairedZeros.length === 0) return zeros;
+  const exampleZero = Math.max(...unpairedZeros);
+  const values = { zero: exampleZero, factor: formatZeroFactor(exampleZero) };
   if (makesMistake('copyZeroSigns', values)) return zeros.map((zero) => -zero);
-  const addsEveryZero = largestZero > 0 && makesMistake('addEveryZero', values);
+  const addsEveryZero =
+    exampleZero > 0 && unpairedZeros.length === zeros.length && makesMistake('addEveryZero', values);
   return addsEveryZero ? zeros.map((zero) => -Math.abs(zero)) : zeros;
 }
 
@@ -125,7 +129,8 @@ function createUnitProblem(trueLeading, trueFactors, { isMonic = false } = {}) {
   function solve(makesMistake) {
     const { factors, steps } = readFactors(trueFactors, makesMistake);
     const leading = !isMonic && makesMistake('flipLeadingSign') ? -trueLeading : trueLeading;
-    return concludeWithPolynomial([steps, !isMonic && createFactStep('readEnd', `a = ${leading}`)], leading, factors);
+    const endStep = !isMonic && createFactStep('readEnd', `a = ${leading}`, {}, { isAside: true });
+    return concludeWithPolynomial([steps, endStep], leading, factors);
   }
 
   const figure = createFigure(trueLeading, trueFactors, []);

@@ -19,6 +19,10 @@ import { expandZeros, formatZeroFactor, formatZeroProduct, getSquareRoots } from
 // A substitution has base and square, the MathStrings of u and u^2, and solveBase(values, makesMistake), which
 // solves base = value for each Fraction in values. It returns steps and solutions, or null.
 
+/** A quadratic in u with a larger constant is too slow to factor on paper. */
+const MAX_BIQUADRATIC_CONSTANT = 400;
+const MAX_BINOMIAL_CONSTANT = 150;
+
 function concludeWithSolutions(stepName, solutions, context) {
   if (solutions.length === 0) return null;
   return { steps: [createEquivalentStep(stepName, formatAlternatives(solutions), { context })], solutions };
@@ -44,7 +48,7 @@ function undoRoot({ base, index }, values, makesMistake) {
     });
   }
   const example = values.reduce((largest, value) => (value.abs().gt(largest.abs()) ? value : largest));
-  const power = formatMath`(${example})^${index} = ${example.pow(index)}`;
+  const power = formatMath`${example}^${index} = ${example.pow(index)}`;
   const multipliesByIndex = makesMistake('multiplyByIndex', { index, power });
   return values.map((value) => (multipliesByIndex ? value.mul(index) : value.pow(index)));
 }
@@ -135,17 +139,27 @@ function createProblem(substitution, baseValues, { isRearranged = false } = {}) 
   };
 }
 
+function drawTwoSquares(random) {
+  const [first, second] = [random.drawInteger(1, 4) ** 2, random.drawInteger(2, 11) ** 2];
+  return first * second <= MAX_BIQUADRATIC_CONSTANT ? createProblem(SQUARE, [first, second]) : null;
+}
+
+/** Each value of u = x^2 + bx is root(root + |b|), so that it has two distinct integer solutions. */
+function drawBinomialBase(random) {
+  const b = random.drawSigned(1, 6);
+  const minRoot = 1 - Math.ceil(Math.abs(b) / 2);
+  const [first, second] = random.drawDistinct(2, minRoot, 4, [0]).map((root) => root * (root + Math.abs(b)));
+  if (Math.abs(first * second) > MAX_BINOMIAL_CONSTANT) return null;
+  return createProblem(createBinomialSubstitution(b), [first, second]);
+}
+
 export default {
   variables: ['x'],
 
   problems: [
-    (random) => createProblem(SQUARE, [random.drawInteger(1, 4) ** 2, random.drawInteger(2, 10) ** 2]),
+    drawTwoSquares,
     (random) => createProblem(SQUARE, [random.drawMember([2, 3, 4, 5, 7, 9, 16, 25]), -random.drawInteger(1, 9)]),
-    (random) => {
-      const b = random.drawSigned(1, 5);
-      const values = random.drawDistinct(2, 1, 4).map((root) => root * (root + Math.abs(b)));
-      return createProblem(createBinomialSubstitution(b), values);
-    },
+    drawBinomialBase,
     (random) => {
       const value = random.drawInteger(3, 9);
       return createProblem(SQUARE_ROOT, [value, random.drawExcluding(-7, 7, [0, value])]);
@@ -185,7 +199,7 @@ export default {
     undoCubeRoot(random, isTrue) {
       const root = random.drawSigned(2, 4);
       const [value, solution] = isTrue ? [root, root ** 3] : [root ** 3, root];
-      return createEquivalenceStatement(`x^(1/3) = ${value}`, `x = ${solution}`, { cube: `(${value})^3` });
+      return createEquivalenceStatement(`x^(1/3) = ${value}`, `x = ${solution}`, { cube: formatMath`${value}^3` });
     },
     extraneousValue(random, isTrue) {
       const [positive, magnitude] = random.drawDistinct(2, 2, 7);

@@ -37,7 +37,7 @@ function formatSubstitution(cubic, input) {
 
 /** Returns the values that a learner gets for input^3, input^2, input and 1. */
 function getPowers(input, makesMistake) {
-  const power = formatMath`(${input})^3 = ${input ** 3}`;
+  const power = formatMath`${input}^3 = ${input ** 3}`;
   const multipliesByExponent = makesMistake('multiplyByExponent', { power });
   const cube = multipliesByExponent ? input * CUBIC_DEGREE : input ** 3;
   const flipsSign = input < 0 && makesMistake('flipPowerSign', { power });

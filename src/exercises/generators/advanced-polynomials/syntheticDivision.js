@@ -38,7 +38,7 @@ function setUpTable(dividend, trueRoot, makesMistake) {
 
 /** Returns the bottom row as Fractions, and one step per column after the first. */
 function fillTable([leading, ...laterCoefficients], root, makesMistake) {
-  const subtractsProducts = makesMistake('subtractProducts');
+  const subtractsProducts = makesMistake('subtractProducts', { root });
   const sums = [createFraction(leading)];
   const steps = laterCoefficients.map((coefficient, index) => {
     const previousSum = sums[index];

@@ -56,7 +56,7 @@ export function getSquareRoots(radicand) {
 }
 
 /** Ends a solution with the step named stepName, which lists zeros. */
-function concludeWithZeros(steps, zeros, stepName = 'listZeros', values = {}) {
+function concludeWithZeros(steps, zeros, stepName = 'solveFactors', values = {}) {
   return { steps: [steps, createLine(stepName, formatAlternatives(zeros), values)], answer: formatSolutionSet(zeros) };
 }
 
@@ -96,7 +96,7 @@ export function factorLastQuadratic(otherFactors, quadratic, makesMistake) {
 
 function solveRationalQuadratic(knownZeros, quadratic, makesMistake) {
   const { step, roots } = factorLastQuadratic(knownZeros.map(formatZeroFactor), quadratic, makesMistake);
-  return concludeWithZeros(step, readLinearFactors([...knownZeros, ...roots], makesMistake), 'solveFactors');
+  return concludeWithZeros(step, readLinearFactors([...knownZeros, ...roots], makesMistake));
 }
 
 /** Solves ax^2 + c = 0, where a divides c, next to knownZeros. */
@@ -117,7 +117,9 @@ function solveGeneralQuadratic(knownZeros, quadratic, makesMistake) {
   const { steps, roots } = solveByFormula(quadratic, makesMistake, { isComplex: true });
   const lines = steps.map((step) => ({ ...step, math: `${formatAlternatives(knownZeros)} or ${step.math}` }));
   if (makesMistake(getMistakeName('omitSecondRoot'), { context: 'imaginary' })) {
-    return concludeWithZeros(lines.slice(0, -1), [...knownZeros, ...roots.slice(1)]);
+    const zeros = [...knownZeros, ...roots.slice(1)];
+    const lastLine = { ...lines[lines.length - 1], math: formatAlternatives(zeros) };
+    return { steps: [...lines.slice(0, -1), lastLine], answer: formatSolutionSet(zeros) };
   }
   return { steps: lines, answer: formatSolutionSet([...knownZeros, ...roots]) };
 }
@@ -154,6 +156,11 @@ export function solveByDivision(polynomial, rationalZeros, makesMistake) {
   }
   if (makesMistake(getMistakeName('stopAtFirstZero'), values)) {
     return concludeWithZeros(divisionSteps[0], factorZeros.slice(0, 1));
+  }
+  const [a, b, c] = remainingFactor;
+  const quadratic = formatPolynomial(remainingFactor);
+  if (a === 1 && b !== 0 && makesMistake(getMistakeName('readCoefficientsAsZeros'), { quadratic })) {
+    return concludeWithZeros(divisionSteps, [...factorZeros, b, c]);
   }
   const { steps, answer } = solveFactoredEquation(factorZeros, remainingFactor, makesMistake);
   return { steps: [divisionSteps, steps], answer };

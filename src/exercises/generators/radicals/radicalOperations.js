@@ -11,6 +11,8 @@ import {
 } from './radicalTerms';
 
 const RADICANDS = [2, 3, 5, 6, 7, 10, 11, 13];
+/** Twice each of these is square-free, so that the answer from adding two radicands looks simplified. */
+const ODD_RADICANDS = [3, 5, 7, 11, 13, 15];
 const PRIMES = [2, 3, 5, 7];
 
 const hasCancellation = (terms) => collectTerms(terms.map(simplifyTerm)).some(([coefficient]) => coefficient === 0);
@@ -73,7 +75,7 @@ function createProductProblem(first, second = first) {
 }
 
 function drawLikeRadicals(random) {
-  const radicand = random.drawMember(RADICANDS);
+  const radicand = random.drawMember(ODD_RADICANDS);
   return createSumProblem([
     [random.drawInteger(2, 9), radicand],
     [random.drawSigned(2, 9), radicand],

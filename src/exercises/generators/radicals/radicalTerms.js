@@ -91,8 +91,11 @@ function evaluateGroup(group, makesMistake) {
   if (group.length === 1 || radicand === 1) return [sum, radicand];
   const radical = formatTerm([1, radicand]);
   if (makesMistake(`${SHARED}.mistakes.dropRadical`, { radical })) return [sum, 1];
-  const multipliesRadicals = group.length === 2 && makesMistake(`${SHARED}.mistakes.multiplyRadicals`, { radical });
-  return multipliesRadicals ? [sum * radicand, 1] : [sum, radicand];
+  const [first, second] = getCoefficients(group);
+  const isSumOfTwo = group.length === 2 && first > 0 && second > 0;
+  const multipliesCoefficients =
+    isSumOfTwo && makesMistake(`${SHARED}.mistakes.multiplyCoefficients`, { first, second });
+  return [multipliesCoefficients ? first * second : sum, radicand];
 }
 
 export function combineLikeRadicals(terms, makesMistake) {
@@ -103,8 +106,10 @@ export function combineLikeRadicals(terms, makesMistake) {
     groups.length === 1 ? evaluateGroup(group, makesMistake) : addLikeTerms(group),
   );
   const context = terms.some(([, radicand]) => radicand === 1) ? 'withIntegers' : undefined;
+  const hasRadicals = terms.some(([, radicand]) => radicand > 1);
   const steps = [
-    createEqualStep(`${SHARED}.steps.groupLikeRadicals`, formatSum(groups.map(formatGroup)), { context }),
+    hasRadicals &&
+      createEqualStep(`${SHARED}.steps.groupLikeRadicals`, formatSum(groups.map(formatGroup)), { context }),
     createEqualStep(`${SHARED}.steps.addCoefficients`, formatTerms(nextTerms), {
       context: groups.length > 1 ? 'unlike' : undefined,
     }),

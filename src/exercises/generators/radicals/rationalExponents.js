@@ -144,7 +144,7 @@ function drawPowerPair(random) {
   const [first, second] = denominators.map((denominator) =>
     createFraction(random.drawInteger(1, denominator + 1), denominator),
   );
-  if (isInteger(first) || isInteger(second) || first.d === second.d) return null;
+  if (isInteger(first) || isInteger(second) || getDenominator(first) === getDenominator(second)) return null;
   const sign = first.gt(second) ? random.drawSign() : 1;
   const math = formatMath`x^${first} ${sign > 0 ? '*' : '/'} x^${second}`;
   return {
@@ -178,7 +178,8 @@ function drawPowerOfProduct(random) {
   function solve(makesMistake) {
     const skipsCoefficient = makesMistake('skipCoefficient', { base, exponent });
     const coefficient = skipsCoefficient ? base : value;
-    const addsExponents = makesMistake('addToInnerExponent', { degree, exponent });
+    // With unlike denominators, adding the exponents would lead to a fraction such as 149/12.
+    const addsExponents = getDenominator(second) === index && makesMistake('addToInnerExponent', { degree, exponent });
     const first = addsExponents ? exponent.add(degree) : exponent.mul(degree);
     const result = combinePowers({ coefficient, first, second, sign: -1 }, makesMistake);
     if (!result || result.steps.length === 0) return result;

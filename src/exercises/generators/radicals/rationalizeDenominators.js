@@ -11,7 +11,7 @@ import { collectTerms, formatTerms, multiplyTerms, pairTerms, simplifyTerm } fro
 
 const RADICANDS = [2, 3, 5, 6, 7, 10, 11, 13, 14, 15];
 
-const expandProduct = (first, second) => collectTerms(pairTerms(first, second).map(multiplyTerms).map(simplifyTerm));
+const multiplyPairs = (pairs) => pairs.map(multiplyTerms).map(simplifyTerm);
 
 /** Returns the integer that a learner writes for the root of base^index. */
 function chooseDenominator({ base, index, radical }, makesMistake) {
@@ -62,6 +62,8 @@ function createRootProblem({ numerator, base, scale = 1, index = 2, exponent = 1
       createEqualStep('takeRoot', divisor === 1 ? answer : formatLine(formatTop(magnitude), denominator), {
         radical,
         base,
+        scale,
+        context: scale > 1 ? 'scaled' : undefined,
       }),
       createEqualStep('reduce', answer, { divisor }),
     ];
@@ -79,7 +81,11 @@ function reduceFraction(terms, denominator) {
 
 function formatFraction({ terms, denominator }) {
   const nonzeroTerms = terms.filter(([coefficient]) => coefficient !== 0);
-  if (nonzeroTerms.length > 1) return formatMath`${formatTerms(nonzeroTerms)}/${denominator}`;
+  if (nonzeroTerms.length > 1) {
+    const [first, second] = nonzeroTerms;
+    const positiveFirst = first[0] < 0 && second[0] > 0 ? [second, first] : nonzeroTerms;
+    return formatMath`${formatTerms(positiveFirst)}/${denominator}`;
+  }
   const [coefficient, radicand] = nonzeroTerms[0];
   return formatRadical(createFraction(coefficient, denominator), radicand);
 }
@@ -103,7 +109,8 @@ function createBinomialProblem(numerator, radicand, constant) {
   function solve(makesMistake) {
     // This multiplier is unhelpful but valid, so the mistake has an answer and no steps for Find error.
     if (makesMistake('useSameBinomial', values)) {
-      const fraction = reduceFraction(expandProduct(numerator, binomial), radicand + constant ** 2);
+      const terms = collectTerms(multiplyPairs(pairTerms(numerator, binomial)));
+      const fraction = reduceFraction(terms, radicand + constant ** 2);
       return { steps: [], answer: formatFraction(fraction) };
     }
     const skipsNumerator = makesMistake('multiplyDenominatorOnly', { multiplier });
@@ -112,20 +119,22 @@ function createBinomialProblem(numerator, radicand, constant) {
     const denominator = first + second;
     if (denominator === 0) return null;
     const skipsProducts = !skipsNumerator && makesMistake('skipProducts', { product });
-    const [leadingProduct, lastProduct] = [
+    const outerPairs = [
       [numerator[0], conjugate[0]],
       [numerator[1] ?? [1, 1], conjugate[1]],
     ];
-    const partialTerms = collectTerms([leadingProduct, lastProduct].map(multiplyTerms).map(simplifyTerm));
-    const expandedTerms = skipsProducts ? partialTerms : expandProduct(numerator, conjugate);
-    const terms = skipsNumerator ? numerator : expandedTerms;
+    const pairs = skipsProducts ? outerPairs : pairTerms(numerator, conjugate);
+    const products = skipsNumerator ? numerator : multiplyPairs(pairs);
+    const terms = collectTerms(products);
     if (terms.every(([coefficient]) => coefficient === 0)) return null;
     const reduced = reduceFraction(terms, denominator);
     const answer = formatFraction(reduced);
+    const formatLine = (topTerms) => formatMath`${formatTerms(topTerms)}/${denominator}`;
     const steps = [
       createEqualStep('multiplyByConjugate', formatMath`${product}/(${bottom}${multiplier})`, values),
       createEqualStep('subtractSquares', formatMath`${product}/(${first} + ${second})`, values),
-      createEqualStep('expandNumerator', formatMath`${formatTerms(terms)}/${denominator}`),
+      createEqualStep('expandNumerator', formatLine(products)),
+      createEqualStep('combineLikeTerms', reduced.divisor === 1 ? answer : formatLine(terms)),
       createEqualStep('reduceTerms', answer, { divisor: reduced.divisor }),
     ];
     return { steps, answer };

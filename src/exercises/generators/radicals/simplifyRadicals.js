@@ -23,7 +23,9 @@ function splitMonomial([coefficient, ...exponents], index) {
 function chooseRest({ root, rest, power }, radicand, makesMistake) {
   const values = { radicand: formatMonomial(radicand), power: formatMonomial(power), rest: formatMonomial(rest) };
   if (rest[1] > 0 && makesMistake('dropLeftover', values)) return [rest[0], 0, rest[2]];
-  const dividesByRoot = power[0] === root[0] ** 2 && root[0] <= 5 && makesMistake('divideByRoot', values);
+  const isSmallSquare = power[0] === root[0] ** 2 && root[0] <= 5;
+  // With rest equal to root, the mistake would leave a perfect square under the radical.
+  const dividesByRoot = isSmallSquare && rest[0] !== root[0] && makesMistake('divideByRoot', values);
   return dividesByRoot ? [rest[0] * root[0], ...rest.slice(1)] : rest;
 }
 

@@ -37,10 +37,10 @@ function chooseMultipliers(addends, commonFactors, makesMistake) {
   return usesOwnDenominator ? [...multipliers].reverse() : multipliers;
 }
 
-function chooseDenominator(addends, commonFactors, makesMistake) {
+function chooseDenominator({ addends, commonFactors, sign }, makesMistake) {
   const areLike = addends.every(({ factors }) => factors.length === commonFactors.length);
   const values = { denominator: formatFactors(commonFactors) };
-  if (areLike && makesMistake('addDenominators', values)) return createProduct(2, commonFactors);
+  if (areLike && sign > 0 && makesMistake('addDenominators', values)) return createProduct(2, commonFactors);
   const squares = areLike && makesMistake('multiplyDenominators', values);
   return createProduct(1, squares ? [...commonFactors, ...commonFactors] : commonFactors);
 }
@@ -87,7 +87,7 @@ function createProblem(addends, sign) {
       if (multipliers[index].length === 0) return formatPolynomial(numerator);
       return formatFactored({ ...factorPolynomial(numerator), factors: multipliers[index] });
     });
-    const denominator = chooseDenominator(addends, commonFactors, makesMistake);
+    const denominator = chooseDenominator({ addends, commonFactors, sign }, makesMistake);
     const parts = removeParentheses({ addends, multipliers, sign }, makesMistake);
     const sum = addPolynomials(...parts);
     if (sum[0] === 0) return null;

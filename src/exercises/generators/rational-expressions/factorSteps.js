@@ -1,18 +1,8 @@
-import { createEqualStep, createMessage, formatMath } from '../../toolkit';
+import { createEqualStep, createMessage, formatMath, limitToFirstUse } from '../../toolkit';
 import { createProduct, factorPolynomial, formatExpanded, formatFactored } from './products';
 import { reduceQuotient } from './reduceQuotient';
 
 const SHARED = 'rational-expressions:shared';
-
-/** Returns a makesMistake that makes each mistake only at its first opportunity. */
-export function limitToFirstUse(makesMistake) {
-  const usedNames = new Set();
-  return (name, values) => {
-    if (usedNames.has(name)) return false;
-    usedNames.add(name);
-    return makesMistake(name, values);
-  };
-}
 
 function getFactoringMethod(polynomial, { factors }) {
   if (factors.length < 2) return 'common';

@@ -1,5 +1,5 @@
-import { createEqualStep, formatMath } from '../../toolkit';
-import { factorWithMistakes, limitToFirstUse, needsFactoring } from './factorSteps';
+import { createEqualStep, formatMath, limitToFirstUse } from '../../toolkit';
+import { factorWithMistakes, needsFactoring } from './factorSteps';
 import { formatFraction, formatQuotient, multiplyProducts } from './products';
 import { reduceQuotient } from './reduceQuotient';
 

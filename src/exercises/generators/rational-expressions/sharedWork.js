@@ -59,7 +59,7 @@ export function drawSharedWork(random) {
     const solution = findCandidates(sides, makesMistake);
     if (!solution || solution.candidates[0].lte(0)) return null;
     const answer = formatSolutionSet(solution.candidates);
-    const conclusion = createConclusionStep('stateTime', answer);
+    const conclusion = createConclusionStep('stateTime', answer, { context: situation });
     return { steps: [steps, solution.steps, conclusion], answer };
   }
   return { prompt: createPrompt(situation, [], times), solve };
