@@ -39,3 +39,16 @@ test('a step other than the first wrong one is wrong', () => {
   const item = createItem('error');
   expect(gradeAnswer(item, { stepIndex: (item.errorStepIndex + 1) % 3 }, options).result).toBe('wrong');
 });
+
+describe('a single value given for a system', () => {
+  const item = generateItem({ subtopicId: 'systems-by-substitution', mode: 'practice', seed: 3, difficulty: 2 });
+  const { answer, explanation } = item.mistakes.find((mistake) => !mistake.answer.includes('('));
+
+  test('is not among the options', () => {
+    expect(item.options).not.toContain(answer);
+  });
+
+  test('gets its explanation when typed', () => {
+    expect(gradeAnswer(item, { text: answer }, options)).toMatchObject({ result: 'wrong', explanation });
+  });
+});
