@@ -43,20 +43,27 @@ function divideAndMultiply({ row, degree, divisor, isFirstRound }, makesMistake)
   };
 }
 
+/** Formats the subtraction in the first column after the leading one where product is nonzero, or else the leading one. */
+function formatColumnDifference(row, product, leadingDegree) {
+  const index = product.slice(1).findIndex((coefficient) => coefficient !== 0) + 1;
+  const degree = leadingDegree - index;
+  const [term, subtrahend] = [row, product].map((coefficients) => formatColumnTerm(coefficients[index], degree));
+  return formatMath`${term} - (${subtrahend}) = ${row[index] - product[index]}x^${degree}`;
+}
+
 /** Subtracts product from row. Returns the step and the columns that remain, without the cancelled first one. */
 function subtractRow({ row, degree, laterColumns, isFirstRound }, product, makesMistake) {
   const formatRow = (coefficients) => formatSum(formatColumnTerms(coefficients, degree));
-  const [term, subtrahend] = [row, product].map((coefficients) => formatColumnTerm(coefficients[1], degree - 1));
-  const difference = formatMath`${term} - (${subtrahend}) = ${row[1] - product[1]}x^${degree - 1}`;
   const addMistake = isFirstRound ? 'division:mistakes.addRow' : 'division:mistakes.addLaterRow';
-  const addsRow = laterColumns.length > 0 && makesMistake(addMistake, { difference });
+  const addsRow =
+    laterColumns.length > 0 && makesMistake(addMistake, { difference: formatColumnDifference(row, product, degree) });
 
   const omitsPlaceholder =
     isFirstRound &&
     row.length === 2 &&
     row[1] === 0 &&
     Boolean(laterColumns[0]) &&
-    makesMistake('division:mistakes.omitPlaceholder', { placeholder: term });
+    makesMistake('division:mistakes.omitPlaceholder', { placeholder: formatColumnTerm(0, degree - 1) });
   const [minuend, waitingColumns] = omitsPlaceholder
     ? [
         [row[0], laterColumns[0]],

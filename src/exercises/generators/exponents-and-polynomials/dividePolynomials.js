@@ -85,7 +85,7 @@ function createLongDivisionProblem({ quotient, divisor, remainder }) {
 }
 
 export default {
-  variables: ['x', 'y'],
+  variables: ['x'],
 
   problems: [
     (random) =>

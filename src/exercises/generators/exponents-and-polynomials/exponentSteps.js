@@ -38,7 +38,6 @@ function getExponents(powers) {
 
 function raiseCoefficient(coefficient, power, makesMistake) {
   const value = createFraction(coefficient).pow(power);
-  if (coefficient === 1) return value;
   const values = { power: formatMath`${coefficient}^${power} = ${value}` };
   if (makesMistake(getSharedKey('multiplyCoefficient'), values)) return coefficient * power;
   if (coefficient > 0)
@@ -46,15 +45,14 @@ function raiseCoefficient(coefficient, power, makesMistake) {
   return makesMistake(getSharedKey('flipPowerSign'), values) ? value.neg() : value;
 }
 
-/** Raises a monomial to power. formatLine places each line in the rest of the expression. */
+/** Raises a monomial whose coefficient is not 1 to power. formatLine places each line in the rest of the expression. */
 export function raiseMonomial([coefficient, ...exponents], power, makesMistake, formatLine = (line) => line) {
   const bases = VARIABLES.map((variable, index) => ({ variable, inner: exponents[index] })).filter(
     ({ inner }) => inner,
   );
   const raisedCoefficient = formatMath`${coefficient}^${power}`;
-  const skipsCoefficient =
-    coefficient !== 1 && makesMistake(getSharedKey('skipCoefficient'), { power: raisedCoefficient });
-  const shownCoefficient = skipsCoefficient || coefficient === 1 ? coefficient : raisedCoefficient;
+  const skipsCoefficient = makesMistake(getSharedKey('skipCoefficient'), { power: raisedCoefficient });
+  const shownCoefficient = skipsCoefficient ? coefficient : raisedCoefficient;
 
   const example = bases.find(({ inner }) => inner !== 1);
   const exampleMath = formatMath`${formatPower(example.variable, example.inner)}^${power} = ${example.variable}^${example.inner * power}`;
@@ -73,16 +71,14 @@ export function raiseMonomial([coefficient, ...exponents], power, makesMistake, 
       power,
     }),
     createEqualStep(getSharedKey('multiplyExponents'), formatLine(formatWorkedPowers(shownCoefficient, powers))),
-    coefficient === 1
-      ? createEqualStep(getSharedKey('evaluateExponents'), formatLine(formatMonomial(monomial)))
-      : createEqualStep(getSharedKey('evaluatePower'), formatLine(formatMonomial(monomial)), {
-          power: formatMath`${raisedCoefficient} = ${value}`,
-        }),
+    createEqualStep(getSharedKey('evaluatePower'), formatLine(formatMonomial(monomial)), {
+      power: formatMath`${raisedCoefficient} = ${value}`,
+    }),
   ];
   return { steps, monomial };
 }
 
-// Each operation says how it treats exponents and coefficients, and which slips a learner makes instead.
+// Each operation says how it treats exponents and coefficients, and which mistakes a learner makes instead.
 const PRODUCT = {
   name: 'Product',
   formatPair: (first, second) => formatMath`(${first} * ${second})`,
@@ -151,7 +147,7 @@ function combineMonomials(operation, first, second, makesMistake) {
   const steps = [
     pairs.length > 1 && createEqualStep(getSharedKey(`group${operation.name}`), operation.joinPairs(pairs)),
     createEqualStep(getSharedKey(`apply${operation.name}Rule`), formatWorkedPowers(coefficient, powers), { context }),
-    createEqualStep(getSharedKey('evaluateExponents'), formatMonomial(monomial)),
+    createEqualStep(getSharedKey('evaluateExponents'), formatMonomial(monomial), { count: powers.length }),
   ];
   return { steps, monomial };
 }

@@ -17,7 +17,7 @@ export function combineLikeTerms(monomials, makesMistake) {
   const findGroupIndex = (predicate) =>
     groups.findIndex((group, index) => group.length > 1 && sums[index][0] !== 0 && predicate(group));
 
-  // A doubled exponent that merges with another term would not be recognizable as this slip.
+  // A doubled exponent that merges with another term would not be recognizable as this mistake.
   const isExponentUnused = (xExponent, yExponent) => sums.every((sum) => sum[1] !== xExponent || sum[2] !== yExponent);
   const variableIndex = findGroupIndex(
     ([[, xExponent, yExponent]]) => xExponent > 0 && isExponentUnused(2 * xExponent, 2 * yExponent),

@@ -20,7 +20,7 @@ const countNegatives = (pair) => pair.filter(([coefficient]) => coefficient < 0)
 const hasTwoPowers = (pair) => pair.every(([, xExponent]) => xExponent > 0);
 const isVariableSquared = (pair) => pair.every((monomial) => formatMonomial(monomial) === 'x');
 
-// Each slip affects the first pair that it applies to.
+// Each mistake affects the first pair that it applies to.
 const PRODUCT_MISTAKES = {
   doubleVariable: { appliesTo: isVariableSquared, getProduct: () => [2, 1] },
   keepExponent: {
@@ -76,8 +76,9 @@ function createMonomialProblem(factor, terms) {
 function createBinomialProblem(binomial, terms) {
   const polynomial = formatMonomials(terms);
   const [first, second] = binomial.map(formatMonomial);
-  // Conjugates belong to the special products.
-  if (terms.length === 2 && binomial[0][0] * terms[1][0] === -binomial[1][0] * terms[0][0]) return null;
+  // Squares, conjugates and their multiples belong to the special products.
+  const crossProducts = [binomial[0][0] * terms[1][0], binomial[1][0] * terms[0][0]].map(Math.abs);
+  if (terms.length === 2 && crossProducts[0] === crossProducts[1]) return null;
 
   function solve(makesMistake) {
     const allPairs = binomial.flatMap((factor) => terms.map((term) => [factor, term]));

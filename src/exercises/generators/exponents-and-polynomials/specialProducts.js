@@ -21,7 +21,7 @@ const formatSquare = (binomial) => `${formatBinomial(binomial)}^2`;
 const formatConjugates = (binomial) => formatBinomial(binomial) + formatBinomial({ ...binomial, sign: -binomial.sign });
 const getPatternValues = ({ first, second }) => ({ a: formatMonomial(first), b: formatMonomial(second) });
 
-/** Returns the squares of the two terms. A slip affects the first term that it applies to. */
+/** Returns the squares of the two terms. A mistake affects the first term that it applies to. */
 function squareTerms({ first, second }, makesMistake) {
   const terms = [first, second];
   const squares = terms.map(squareMonomial);
@@ -106,7 +106,7 @@ function createDifferenceProblem(binomial) {
 
   function solve(makesMistake) {
     const expandedSquare = expandSquare(binomial, makesMistake).terms;
-    // The slips of squaring a term were already offered in the square, and each may occur only once.
+    // The mistakes in squaring a term were already offered in the square, and each may occur only once.
     const productTerms = expandConjugates(
       binomial,
       (name, values) => name === 'addSquares' && makesMistake(name, values),
