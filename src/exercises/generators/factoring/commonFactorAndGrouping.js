@@ -69,7 +69,7 @@ function createCommonFactorProblem(factor, rest) {
     const copiedTerms = flipsSign ? [...flipSecondSign(quotients), ...quotients.slice(2)] : quotients;
     const answer = prefixFactor(shownFactor, formatMonomials(dropsOne ? copiedTerms.slice(0, -1) : copiedTerms));
     const steps = [
-      createFactStep('findDivisor', products.join(', '), { divisor }),
+      createFactStep('findDivisor', [...new Set(products)].join(', '), { divisor }),
       createEqualStep('writeProducts', quotients.map((term) => formatPair(shownFactor, term)).join(' + '), {
         factor: formatMonomial(factor),
         variablePart,
@@ -166,14 +166,10 @@ export default {
     },
     lowestPower(random, isTrue) {
       const [lower, higher] = [random.drawInteger(2, 4), random.drawInteger(5, 9)];
+      const candidate = isTrue ? lower : higher;
       return {
-        values: {
-          lower,
-          higher,
-          candidate: isTrue ? lower : higher,
-          factored: formatMath`x^${lower}(x^${higher - lower} + 1)`,
-        },
-        claim: [],
+        values: { lower, higher, candidate, product: formatMath`x^${lower} * x^${higher - lower}` },
+        claim: ['x = 2', `x^${candidate} = ${getGcd(2 ** lower, 2 ** higher)}`],
       };
     },
     commonBinomial(random, isTrue) {

@@ -1,5 +1,4 @@
 import {
-  addLikeMonomials,
   createEqualStep,
   createPrompt,
   distributeMonomial,
@@ -7,12 +6,13 @@ import {
   formatMonomial,
   formatMonomials,
   formatPolynomial,
-  groupLikeMonomials,
+  getGcd,
   multiplyPolynomials,
 } from '../../toolkit';
 import {
   createBinomialStep,
   expandGroups,
+  expandTrinomial,
   factorGroups,
   flipSecondSign,
   formatFactors,
@@ -20,11 +20,6 @@ import {
   isPrimitive,
   prefixFactor,
 } from './factoringSteps';
-
-const expandProduct = ([binomial, multipliers]) =>
-  groupLikeMonomials(expandGroups({ binomial, multipliers }))
-    .map(addLikeMonomials)
-    .filter(([coefficient]) => coefficient !== 0);
 
 /** Returns [a, b] for the binomial a^2 ± b^2 whose first term is a power of x and whose second is a constant. */
 const getSquareRoots = ([[leading, degree], [constant]]) => [
@@ -106,8 +101,8 @@ function createSquaresProblem(factor, coefficient, root) {
 /** The polynomial is factor * (x + constant)(binomial). */
 function createTrinomialProblem(factor, constant, binomial) {
   const factors = [[[1, 1], [constant]], binomial];
-  const trinomial = expandProduct(factors);
-  if (trinomial.length < 3 || formatMonomials(factors[0]) === formatMonomials(binomial)) return null;
+  const trinomial = expandTrinomial({ binomial: factors[0], multipliers: binomial });
+  if (trinomial[1][0] === 0 || formatMonomials(factors[0]) === formatMonomials(binomial)) return null;
   const values = {
     product: trinomial[0][0] * trinomial[2][0],
     sum: trinomial[1][0],
@@ -140,7 +135,7 @@ function createGroupingProblem({ factor, constant, root, degree }) {
     const { steps, factors } = factorGroups(groups, makesMistake, factor);
     const [binomial, cofactor] = factors;
     const stages = [{ math: formatFactors(factors), createStep: (line) => createBinomialStep(binomial, line) }];
-    // After a sign slip the cofactor is a sum, which does not factor.
+    // After a sign mistake the cofactor is a sum, which does not factor.
     if (cofactor[1][0] > 0) return { steps, stages };
     const prefix = formatFactors([binomial]);
     const laterStages =
@@ -194,15 +189,18 @@ export default {
     hiddenDifference(random, isTrue) {
       const [factor, root] = random.drawDistinct(2, 2, 7);
       const square = root ** 2;
-      return {
-        values: { expression: formatMath`${factor}(x^2 + ${isTrue ? square : -square})`, square, root },
-        claim: [],
-      };
+      const binomial = formatPolynomial([1, 0, isTrue ? square : -square]);
+      // A quadratic with no real zero has no linear factor.
+      return { values: { expression: `${factor}(${binomial})`, square, root }, claim: `${binomial} > 0` };
     },
     hiddenCommonFactor(random, isTrue) {
       const [coefficient, other, constant] = random.shuffle([2, 3, 5, 7]);
-      const binomial = `${coefficient}x + ${isTrue ? other : coefficient * other}`;
-      return { values: { expression: `(${binomial})(x - ${constant})`, binomial, coefficient }, claim: [] };
+      const firstConstant = isTrue ? other : coefficient * other;
+      const binomial = `${coefficient}x + ${firstConstant}`;
+      return {
+        values: { expression: `(${binomial})(x - ${constant})`, binomial, coefficient },
+        claim: `${getGcd(coefficient, firstConstant)} = 1`,
+      };
     },
     keepCommonFactor(random, isTrue) {
       const [factor, root] = random.drawDistinct(2, 2, 6);

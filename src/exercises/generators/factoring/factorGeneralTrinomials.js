@@ -1,5 +1,4 @@
 import {
-  addLikeMonomials,
   createEqualStep,
   createFactStep,
   createPrompt,
@@ -14,6 +13,7 @@ import {
 import {
   createBinomialStep,
   expandGroups,
+  expandTrinomial,
   factorGroups,
   flipSecondSign,
   formatFactors,
@@ -22,10 +22,8 @@ import {
   prefixFactor,
 } from './factoringSteps';
 
-function expandTrinomial(groups) {
-  const [first, outer, inner, last] = expandGroups(groups);
-  return [first, addLikeMonomials([outer, inner]), last];
-}
+// The largest |ac| whose factor pairs can still be searched by hand.
+const MAX_PAIR_PRODUCT = 240;
 
 /** Returns the binomials that the learner's split of the middle term leads to. */
 function chooseGroups(groups, makesMistake) {
@@ -42,7 +40,7 @@ function chooseGroups(groups, makesMistake) {
 function createProblem(groups, sign = 1) {
   const trinomial = expandTrinomial(groups);
   const [[a], [b], [c]] = trinomial;
-  if (b === 0 || b * b === 4 * a * c || !isPrimitive(trinomial)) return null;
+  if (b === 0 || b * b === 4 * a * c || Math.abs(a * c) > MAX_PAIR_PRODUCT || !isPrimitive(trinomial)) return null;
   const [, outer, inner] = expandGroups(groups);
   const formatPair = (operator) => `${outer[0]} ${operator} ${formatOperand(inner[0])}`;
   const pairFact = `${formatPair('*')} = ${a * c}, ${formatPair('+')} = ${b}`;
@@ -51,16 +49,19 @@ function createProblem(groups, sign = 1) {
   function solve(makesMistake) {
     const chosenGroups = chooseGroups(groups, makesMistake);
     const { steps: groupSteps, factors } = factorGroups(chosenGroups, makesMistake, [sign]);
+    const usesPair = makesMistake('usePairAsConstants', { first: outer[0], second: inner[0], leadingTerm });
     let answerFactors = factors;
     if (makesMistake('ignoreLeadingCoefficient', { leadingTerm })) {
       answerFactors = factors.map(([, second]) => [[1, 1], second]);
-    } else if (makesMistake('usePairAsConstants', { first: outer[0], second: inner[0], leadingTerm })) {
+    } else if (usesPair) {
       answerFactors = [outer, inner].map(([coefficient, , yExponent]) => [
         [1, 1],
         [coefficient, 0, yExponent],
       ]);
     }
     const answer = prefixFactor([sign < 0 && makesMistake('dropMinus') ? 1 : sign], formatFactors(answerFactors));
+    // A learner who uses the pair as the constants never splits or groups, so there are no steps to show.
+    if (usesPair) return { steps: [], answer };
     const steps = [
       sign < 0 && createEqualStep('takeOutMinus', prefixFactor([sign], formatMonomials(trinomial))),
       createFactStep(

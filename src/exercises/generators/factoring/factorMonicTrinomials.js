@@ -1,11 +1,13 @@
 import { createEqualStep, createFactStep, createPrompt, createRange, formatMath, formatOperand } from '../../toolkit';
 
-/** Returns another pair with the product of first and second and the same signs, or undefined. */
+/** Returns the pair with the product and signs of first and second whose sum is nearest to theirs, or undefined. */
 function findPairWithSameProduct(first, second) {
   const product = first * second;
+  const getSumDistance = ([left, right]) => Math.abs(left + right - first - second);
   return createRange(1, Math.abs(product))
     .map((magnitude) => [Math.sign(first) * magnitude, product / (Math.sign(first) * magnitude)])
-    .find(([left, right]) => Number.isInteger(right) && Math.abs(left + right) !== Math.abs(first + second));
+    .filter(([left, right]) => Number.isInteger(right) && Math.abs(left + right) !== Math.abs(first + second))
+    .sort((pair, otherPair) => getSumDistance(pair) - getSumDistance(otherPair))[0];
 }
 
 /** Returns the two numbers that split the middle term. */
@@ -20,7 +22,8 @@ function choosePair(first, second, makesMistake) {
 function createProblem([first, second], { hasSecondVariable = false, isUnordered = false } = {}) {
   const sum = first + second;
   const product = first * second;
-  if (sum === 0) return null;
+  // A difference of squares and a perfect square belong to a later subtopic.
+  if (Math.abs(first) === Math.abs(second)) return null;
   const degree = hasSecondVariable ? 1 : 0;
   const lastTerm = formatMath`${product}y^${2 * degree}`;
   const trinomial = formatMath`x^2 + ${sum}xy^${degree} + ${lastTerm}`;
@@ -28,30 +31,28 @@ function createProblem([first, second], { hasSecondVariable = false, isUnordered
   function solve(makesMistake) {
     const [left, right] = choosePair(first, second, makesMistake);
     const commonFactor = formatMath`${right}y^${degree}`;
-    const flipsSign = makesMistake('flipCommonFactorSign', { commonFactor });
+    const lastProduct = formatMath`(${left}y^${degree})(${commonFactor}) = ${lastTerm}`;
+    const flipsSign = makesMistake('flipCommonFactorSign', { lastProduct });
     const multiplier = flipsSign ? -right : right;
     const binomial = formatMath`x + ${left}y^${degree}`;
     const answerDegree = hasSecondVariable && makesMistake('omitSecondVariable', { lastTerm }) ? 0 : degree;
     const answer = formatMath`(x + ${left}y^${answerDegree})(x + ${multiplier}y^${answerDegree})`;
     const [pairProduct, pairSum] = ['*', '+'].map((operator) => `${first} ${operator} ${formatOperand(second)}`);
+    // A string keeps a multiplier of 1 visible, as in 1(x + 4).
+    const shownMultiplier = hasSecondVariable ? multiplier : String(multiplier);
+    const groups = formatMath`x(${binomial}) + ${shownMultiplier}y^${degree}(${binomial})`;
     const steps = [
       isUnordered && createEqualStep('reorder', trinomial),
       createFactStep(
         'findPair',
         `${pairProduct} = ${product}, ${pairSum} = ${sum}`,
-        { sum, product },
+        { sum, product, context: hasSecondVariable ? 'twoVariables' : undefined },
         { isAside: true },
       ),
       createEqualStep('splitMiddleTerm', formatMath`x^2 + ${left}xy^${degree} + ${right}xy^${degree} + ${lastTerm}`, {
         middleTerm: formatMath`${sum}xy^${degree}`,
       }),
-      createEqualStep(
-        'factorGroups',
-        formatMath`x(${binomial}) + ${hasSecondVariable ? multiplier : String(multiplier)}y^${degree}(${binomial})`,
-        {
-          commonFactor,
-        },
-      ),
+      createEqualStep('factorGroups', groups, { commonFactor }),
       createEqualStep('factorBinomial', answer, { binomial }),
     ];
     return { steps, answer };

@@ -7,6 +7,7 @@ import {
   formatMonomials,
   formatPolynomial,
   getGcd,
+  makeNoMistake,
   multiplyMonomials,
   multiplyPolynomials,
 } from '../../toolkit';
@@ -25,13 +26,16 @@ function findRoots(roots, power, makesMistake) {
   const terms = roots.map((root) => raiseMonomial(root, power));
   const index = roots.findIndex(([coefficient]) => coefficient > 1);
   const values = { identity: `${formatMonomial(terms[index])} = ${formatRaised(roots[index], power)}` };
+  const skipsRoot = makesMistake('skipRoot', values);
   let coefficient = roots[index][0];
-  if (makesMistake('skipRoot', values)) coefficient = terms[index][0];
+  if (skipsRoot) coefficient = terms[index][0];
   else if (terms[index][0] % power === 0 && makesMistake('divideInsteadOfRoot', { ...values, power })) {
     coefficient = terms[index][0] / power;
   }
   const foundRoots = roots.map((root, rootIndex) => (rootIndex === index ? [coefficient, ...root.slice(1)] : root));
-  const identities = foundRoots
+  // Nobody writes 169 = 169^2, so the skipped root of a constant first shows in the next step.
+  const isConstant = !roots[index][1] && !roots[index][2];
+  const identities = (skipsRoot && isConstant ? roots : foundRoots)
     .map((root, rootIndex) => [formatMonomial(terms[rootIndex]), formatRaised(root, power)])
     .filter(([term, raised]) => term !== raised)
     .map((sides) => sides.join(' = '));
@@ -95,7 +99,7 @@ function createCubesProblem(roots, sign) {
 
   return createProblem(cubes, (makesMistake) => {
     // A wrong cube root gives numbers too large to be tempting, so only the pattern is mistaken here.
-    const { step } = findRoots(roots, 3, () => false);
+    const { step } = findRoots(roots, 3, makeNoMistake);
     const [first, second] = roots;
     const { a, b } = getPatternValues(roots);
     const { inner, middle, last } = chooseCubePattern(sign, makesMistake);

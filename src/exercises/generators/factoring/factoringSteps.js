@@ -1,4 +1,5 @@
 import {
+  addLikeMonomials,
   createEqualStep,
   distributeMonomial,
   formatMath,
@@ -32,6 +33,12 @@ export function prefixFactor(factor, math) {
 /** Returns the four terms of multipliers[0] * binomial + multipliers[1] * binomial. */
 export function expandGroups({ binomial, multipliers }) {
   return multipliers.flatMap((multiplier) => distributeMonomial(multiplier, binomial));
+}
+
+/** Returns the three terms of the product of two linear binomials. The middle coefficient may be 0. */
+export function expandTrinomial(groups) {
+  const [first, outer, inner, last] = expandGroups(groups);
+  return [first, addLikeMonomials([outer, inner]), last];
 }
 
 /**

@@ -2,7 +2,6 @@ import {
   createConclusionStep,
   createEquivalentStep,
   createFraction,
-  formatAlternatives,
   formatMath,
   formatPolynomial,
   formatSolutionSet,
@@ -16,7 +15,7 @@ const formatIsolated = ([coefficient, value]) => formatMath`${coefficient}x = ${
 function selectFactors(factors, makesMistake) {
   if (factors.length === 1) return factors;
   const [first, second] = factors;
-  if (first[1] === 0) return makesMistake('omitZero', { equation: formatFactorEquation(first) }) ? [second] : factors;
+  if (first[1] === 0) return makesMistake('omitZero', { factor: formatPolynomial(first) }) ? [second] : factors;
   return makesMistake('omitFactor', { equation: formatFactorEquation(second) }) ? [first] : factors;
 }
 
@@ -51,9 +50,10 @@ export function solveIsolated(equations, makesMistake) {
   const roots = divideByCoefficients(equations, makesMistake);
   const addsOpposite = roots.length === 1 && makesMistake('addOpposite', { root: roots[0] });
   const answer = formatSolutionSet(addsOpposite ? [roots[0], roots[0].neg()] : roots);
+  const alternatives = roots.map((root) => formatIsolated([1, root])).join(' or ');
   const steps = [
     createEquivalentStep('moveConstants', equations.map(formatIsolated).join(' or ')),
-    equations.some(([coefficient]) => coefficient !== 1) && createEquivalentStep('divide', formatAlternatives(roots)),
+    equations.some(([coefficient]) => coefficient !== 1) && createEquivalentStep('divide', alternatives),
     createConclusionStep('conclude', answer, { context: roots.length === 1 ? 'single' : undefined }),
   ];
   return { steps, answer };
