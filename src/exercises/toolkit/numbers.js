@@ -48,6 +48,14 @@ export function getSum(numbers) {
   return numbers.reduce((sum, number) => sum + number, 0);
 }
 
+export function getProduct(numbers) {
+  return numbers.reduce((product, number) => product * number, 1);
+}
+
+export function getFactorial(integer) {
+  return getProduct(createRange(1, integer));
+}
+
 export function sortAscending(values) {
   return [...values].sort((first, second) => Number(first) - Number(second));
 }

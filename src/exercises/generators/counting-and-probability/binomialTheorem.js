@@ -10,7 +10,7 @@ import {
   getGcd,
   multiplyMonomials,
 } from '../../toolkit';
-import { countCombinations } from './counting';
+import { countCombinations, createValueStatement } from './counting';
 
 const MAX_TERM_COEFFICIENT = 6000;
 
@@ -194,7 +194,8 @@ export default {
   statements: {
     termCount(random, isTrue) {
       const exponent = random.drawInteger(4, 12);
-      return { values: { exponent, result: isTrue ? exponent + 1 : exponent, termCount: exponent + 1 } };
+      const values = { exponent, termCount: exponent + 1 };
+      return createValueStatement(`sum(k, 0, ${exponent}, 1)`, isTrue ? exponent + 1 : exponent, values);
     },
     cubeCoefficients(random, isTrue) {
       const b = random.drawInteger(2, 5);

@@ -1,4 +1,12 @@
-import { createEqualStep, createFactStep, createPremiseStep, createPrompt, getSum } from '../../toolkit';
+import {
+  createEqualStep,
+  createFactStep,
+  createPremiseStep,
+  createPrompt,
+  getFactorial,
+  getProduct,
+  getSum,
+} from '../../toolkit';
 import {
   concludeCount,
   countCombinations,
@@ -6,21 +14,22 @@ import {
   createValueStatement,
   formatCount,
   getDescendingFactors,
-  getProduct,
 } from './counting';
 
 /** Continues steps by writing C(poolSize, size) and evaluating it as a quotient of products. */
 function solveCombination(steps, { poolSize, size }, makesMistake) {
-  const countsOrder = makesMistake('countOrder');
-  const selection = createSelectionCount(poolSize, size, countsOrder);
-  if (countsOrder) return concludeCount(steps, 'chooseGroup', selection);
-
   const factorCount = Math.min(size, poolSize - size);
+  if (makesMistake('countOrder')) {
+    return concludeCount(steps, 'chooseGroup', createSelectionCount(poolSize, factorCount, true));
+  }
+
   const values = { poolSize, factorCount };
   const topFactors = getDescendingFactors(makesMistake('startTooLow', values) ? poolSize - 1 : poolSize, factorCount);
   const omitsFactorial = factorCount > 2 && makesMistake('omitFactorial', values);
   const bottomFactors = getDescendingFactors(factorCount, omitsFactorial ? 1 : factorCount);
-  if (makesMistake('addExtraFactor', values)) topFactors.push(topFactors[factorCount - 1] - 1);
+  const extraFactor = topFactors[factorCount - 1] - 1;
+  // An extra factor that cancels the denominator gives the same answer as countOrder, the likelier cause.
+  if (extraFactor !== getFactorial(factorCount) && makesMistake('addExtraFactor', values)) topFactors.push(extraFactor);
   const numerator = getProduct(topFactors);
   const denominator = makesMistake('addDivisors', values) ? getSum(bottomFactors) : getProduct(bottomFactors);
   if (numerator <= 0 || numerator % denominator !== 0) return null;
@@ -28,7 +37,7 @@ function solveCombination(steps, { poolSize, size }, makesMistake) {
   const answer = String(numerator / denominator);
   const denominatorMath = omitsFactorial ? factorCount : `(${bottomFactors.join(' * ')})`;
   const combinationSteps = [
-    createPremiseStep('chooseGroup', selection.math),
+    createPremiseStep('chooseGroup', `C(${poolSize}, ${size})`),
     factorCount < size && createEqualStep('useSymmetry', `C(${poolSize}, ${factorCount})`, { size, factorCount }),
     createEqualStep('writeQuotient', `(${topFactors.join(' * ')})/${denominatorMath}`, { factorCount }),
     createEqualStep('multiplyFactors', `${numerator}/${denominator}`),

@@ -1,22 +1,12 @@
-import { createEqualStep, createPremiseStep, createRange } from '../../toolkit';
-
-export const SHARED = 'counting-and-probability:shared';
-
-export function getProduct(factors) {
-  return factors.reduce((product, factor) => product * factor, 1);
-}
+import { createEqualStep, createPremiseStep, createRange, getFactorial, getProduct } from '../../toolkit';
 
 /** Returns factorCount consecutive integers in descending order from first. */
 export function getDescendingFactors(first, factorCount) {
   return createRange(0, factorCount - 1).map((index) => first - index);
 }
 
-export function countPermutations(poolSize, size) {
+function countPermutations(poolSize, size) {
   return getProduct(getDescendingFactors(poolSize, size));
-}
-
-export function getFactorial(integer) {
-  return countPermutations(integer, integer);
 }
 
 export function countCombinations(poolSize, size) {

@@ -1,5 +1,14 @@
-import { createEqualStep, createFactStep, createPremiseStep, createPrompt, getSum } from '../../toolkit';
-import { concludeCount, createValueStatement, getDescendingFactors, getFactorial, getProduct } from './counting';
+import {
+  createEqualStep,
+  createFactStep,
+  createPremiseStep,
+  createPrompt,
+  getFactorial,
+  getProduct,
+  getSum,
+  sortAscending,
+} from '../../toolkit';
+import { concludeCount, createValueStatement, getDescendingFactors } from './counting';
 
 const MAX_CODE_COUNT = 10000;
 const MAX_ROW_LENGTH = 8;
@@ -108,7 +117,9 @@ function drawIdenticalItems(random) {
   if (itemCount > MAX_ROW_LENGTH) return null;
   const [first, second, third] = kindCounts;
   const context = random.drawMember(['flags', 'books', 'digits']);
-  const digits = random.drawDistinct(3, 1, 9).flatMap((digit, index) => Array(kindCounts[index]).fill(digit));
+  const digits = sortAscending(random.drawDistinct(3, 1, 9)).flatMap((digit, index) =>
+    Array(kindCounts[index]).fill(digit),
+  );
   const repeatCounts = kindCounts.filter((count) => count > 1);
 
   function solve(makesMistake) {
@@ -133,7 +144,7 @@ function drawIdenticalItems(random) {
 
   const prompt =
     context === 'digits'
-      ? createPrompt('repeatedDigits', digits.sort().join(', '))
+      ? createPrompt('repeatedDigits', digits.join(', '))
       : createPrompt('identical', [], { context, first, second, third });
   return { prompt, solve };
 }

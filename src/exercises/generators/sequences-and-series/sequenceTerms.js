@@ -8,6 +8,7 @@ import {
   formatMath,
   formatOperand,
   formatValue,
+  getFactorial,
 } from '../../toolkit';
 import statements from './sequenceTermsStatements';
 
@@ -59,8 +60,6 @@ function drawQuadraticProblem(random) {
     };
   });
 }
-
-const getFactorial = (n) => createRange(1, n).reduce((product, factor) => product * factor, 1);
 
 function drawAlternatingProblem(random) {
   const [shift, slope, constant] = [random.drawInteger(0, 1), random.drawInteger(1, 3), random.drawInteger(1, 7)];
