@@ -23,4 +23,10 @@ describe('solveMultistep', () => {
     };
     expect(getStepLines(definition, 'terms:mistakes.multiplyFirstTermOnly')[0]).toBe('5x + 2 = 3x + 12');
   });
+
+  it('shows a mistaken sum of like terms in the sentence of its step too', () => {
+    const definition = { left: [createTerm(5, 'x'), createTerm(-2, 'x')], right: [createTerm(21)] };
+    const { steps } = solveMultistep(definition, (name) => name === 'terms:mistakes.dropTermSign');
+    expect(steps[0].text.values.firstSum).toBe('5x - 2x = 7x');
+  });
 });

@@ -137,13 +137,12 @@ export function combineLikeTerms(expressions, makesMistake) {
   const hasLikeTerms = (terms) => groupLikeTerms(terms).length < terms.length;
   if (!expressions.some(hasLikeTerms)) return null;
   const likeTermSets = expressions.flatMap(groupLikeTerms);
+  const addTerms = (terms) => sumLikeTerms(readCoefficients(terms, likeTermSets, makesMistake));
   const sums = likeTermSets
     .filter((likeTerms) => likeTerms.length > 1)
-    .map((likeTerms) => `${formatTerms(likeTerms)} = ${formatTerms(sumLikeTerms(likeTerms))}`);
+    .map((likeTerms) => `${formatTerms(likeTerms)} = ${formatTerms(addTerms(likeTerms))}`);
   return {
-    expressions: expressions.map((terms) =>
-      hasLikeTerms(terms) ? sumLikeTerms(readCoefficients(terms, likeTermSets, makesMistake)) : terms,
-    ),
+    expressions: expressions.map((terms) => (hasLikeTerms(terms) ? addTerms(terms) : terms)),
     name: 'terms:steps.combine',
     values: { firstSum: sums[0], secondSum: sums[1], context: ['single', 'pair'][sums.length - 1] ?? 'several' },
   };
