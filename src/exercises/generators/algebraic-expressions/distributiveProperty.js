@@ -141,9 +141,13 @@ export default {
       const [factor, difference, shift] = random.drawDistinct(3, 2, 6);
       const constant = factor + difference;
       const expansion = `${constant} - ${factor}x - ${factor * shift}`;
-      const flawedExpansion = `${difference}x + ${difference * shift}`;
-      const math = `${constant} - ${factor}(x + ${shift}) = ${isTrue ? expansion : flawedExpansion}`;
-      return { math, values: { factor, constant } };
+      const result = formatTerms(
+        isTrue
+          ? createLinearTerms(-factor, constant - factor * shift)
+          : createLinearTerms(difference, difference * shift),
+      );
+      const math = `${constant} - ${factor}(x + ${shift}) = ${result}`;
+      return { math, values: { factor, expansion } };
     },
     productInside(random, isTrue) {
       const [factor, coefficient] = random.drawDistinct(2, 2, 6);

@@ -54,9 +54,10 @@ function evaluatePowers(expression, makesMistake) {
     const { coefficient, base, exponent } = term;
     if (exponent !== 2) return term;
     const values = { base: formatOperand(base), square: base * base };
-    if (makesMistake('doubleBase', values)) return createPower(coefficient, 2 * base);
+    const createResult = (square) => (coefficient === 1 ? createConstant(square) : createPower(coefficient, square));
+    if (makesMistake('doubleBase', values)) return createResult(2 * base);
     const sign = base < 0 && makesMistake('negativeSquare', values) ? -1 : 1;
-    return createPower(coefficient, sign * values.square);
+    return createResult(sign * values.square);
   });
 }
 
@@ -93,19 +94,23 @@ function addTerms(terms, makesMistake) {
   return flipsSign ? -sum : sum;
 }
 
+function divideSums(numerator, denominator, makesMistake) {
+  const quotient = createFraction(numerator, denominator);
+  if (makesMistake('invertQuotient', { numerator, denominator })) return quotient.inverse();
+  const hasNegative = numerator < 0 || denominator < 0;
+  return hasNegative && makesMistake('linear:mistakes.flipQuotientSign', { quotient }) ? quotient.neg() : quotient;
+}
+
 function createProblem(expression, inputs) {
   function solve(makesMistake) {
     const substituted = substituteValues(expression, inputs, makesMistake);
     const powers = evaluatePowers(substituted, makesMistake);
     const products = evaluateProducts(powers, makesMistake);
     const isQuotient = products.length === 2;
-    const numerator = addTerms(products[0], makesMistake);
+    const numerator = isQuotient ? getSum(getTermValues(products[0])) : addTerms(products[0], makesMistake);
     const denominator = isQuotient ? getSum(getTermValues(products[1])) : 1;
     if (denominator === 0 || (isQuotient && numerator === 0)) return null;
-    const invertsQuotient = isQuotient && makesMistake('invertQuotient', { numerator, denominator });
-    const answer = formatValue(
-      invertsQuotient ? createFraction(denominator, numerator) : createFraction(numerator, denominator),
-    );
+    const answer = formatValue(isQuotient ? divideSums(numerator, denominator, makesMistake) : numerator);
     const hasNegativeFactors = findLinearTerm(powers, ({ coefficient, base }) => coefficient < 0 && base < 0);
     return {
       steps: [

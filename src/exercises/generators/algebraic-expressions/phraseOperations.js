@@ -16,7 +16,7 @@ const FORMATTERS = {
  * uses instead.
  */
 export const WORDINGS = {
-  moreThan: { form: 'sum', mistakes: { useProduct: 'product', useDifference: 'difference', usePower: 'power' } },
+  moreThan: { form: 'sum', mistakes: { useProduct: 'product', useDifference: 'difference', useQuotient: 'quotient' } },
   sumOf: { form: 'sum', mistakes: { useDifference: 'difference' } },
   lessThan: {
     form: 'difference',
@@ -38,7 +38,7 @@ export const WORDINGS = {
     form: 'quotient',
     mistakes: { reverseOrder: 'reversedQuotient', useProduct: 'product', useDifference: 'difference' },
   },
-  half: { form: 'quotient', number: 2, mistakes: { useProduct: 'product', useDifference: 'difference' } },
+  half: { form: 'quotient', number: 2, mistakes: { useProduct: 'product' } },
   square: { form: 'power', number: 2, mistakes: { useProduct: 'product' } },
   sumWithVariable: { form: 'sum', number: 'x', mistakes: { useDifference: 'difference' } },
 };

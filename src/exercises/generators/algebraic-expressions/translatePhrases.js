@@ -20,7 +20,7 @@ function readOperations(wordings, makesMistake) {
     const meaning = createMessage(`meanings.${name}`, { number });
     const mistakeNames = Object.keys(mistakes).filter((mistakeName) => !offeredMistakes.has(mistakeName));
     mistakeNames.forEach((mistakeName) => offeredMistakes.add(mistakeName));
-    const mistakeName = mistakeNames.find((candidate) => makesMistake(candidate, { meaning }));
+    const mistakeName = mistakeNames.find((candidate) => makesMistake(candidate, { meaning, number }));
     return { form: mistakes[mistakeName] ?? form, number, meaning };
   });
 }
@@ -59,11 +59,12 @@ function translateNestedOperations(wordings, makesMistake) {
   const needsGrouping =
     ungroupedExpression !== expression && ['product', 'quotient', 'power'].includes(outerOperation.form);
   const answer = needsGrouping && makesMistake('omitParentheses', { content }) ? ungroupedExpression : expression;
+  const context = innerOperations.length > 1 ? 'nested' : undefined;
   return {
     steps: [
       partSteps,
       createPremiseStep('applyToPart', outline, { meaning: outerOperation.meaning, part }),
-      createConclusionStep(needsGrouping ? 'substituteGrouped' : 'substitute', answer, { part }),
+      createConclusionStep(needsGrouping ? 'substituteGrouped' : 'substitute', answer, { part, context }),
     ],
     answer,
   };

@@ -171,8 +171,9 @@ export default {
     },
     isolatedVariable(random, isTrue) {
       const [factor, constant] = random.drawDistinct(2, 2, 9);
-      const formula = `x = ${factor}y - ${constant}${isTrue ? 'a' : 'x'}`;
-      return { values: { formula }, claim: [] };
+      const rightSide = `${factor}y - ${constant}${isTrue ? 'a' : 'x'}`;
+      // The formula is solved for x if the value of rightSide does not depend on x.
+      return { values: { formula: `x = ${rightSide}` }, claim: `${rightSide} = ${rightSide.replace('x', '(x + 1)')}` };
     },
   },
 

@@ -1,5 +1,6 @@
 import { formatLinear, solveLinear } from '../../steps/linear';
 import {
+  createEquivalenceStatement,
   createFactStep,
   createFraction,
   createPrompt,
@@ -82,27 +83,27 @@ export default {
       const [constant, total] = random.drawDistinct(2, 2, 15);
       const equation = formatMath`x + ${constant} = ${total}`;
       const result = formatMath`x = ${total} ${isTrue ? '-' : '+'} ${constant}`;
-      return { values: { equation, result, constant, solution: total - constant }, claim: `${equation} <=> ${result}` };
+      return createEquivalenceStatement(equation, result, { constant, solution: total - constant });
     },
     undoMultiplication(random, isTrue) {
       const [coefficient, solution] = random.drawDistinct(2, 3, 9);
       const total = coefficient * solution;
       const equation = formatMath`${coefficient}x = ${total}`;
       const result = formatMath`x = ${isTrue ? solution : total - coefficient}`;
-      return { values: { equation, result, coefficient, solution }, claim: `${equation} <=> ${result}` };
+      return createEquivalenceStatement(equation, result, { coefficient, solution });
     },
     undoDivision(random, isTrue) {
       const [divisor, factor] = random.drawDistinct(2, 2, 6);
       const total = divisor * factor;
       const equation = formatMath`x/${divisor} = ${total}`;
       const result = formatMath`x = ${isTrue ? total * divisor : factor}`;
-      return { values: { equation, result, divisor, solution: total * divisor }, claim: `${equation} <=> ${result}` };
+      return createEquivalenceStatement(equation, result, { divisor, solution: total * divisor });
     },
     oppositeOfVariable(random, isTrue) {
       const total = random.drawSigned(2, 15);
       const equation = formatMath`-x = ${total}`;
       const result = formatMath`x = ${isTrue ? -total : total}`;
-      return { values: { equation, result, solution: -total }, claim: `${equation} <=> ${result}` };
+      return createEquivalenceStatement(equation, result, { solution: -total });
     },
     testSolution(random, isTrue) {
       const [coefficient, constant] = random.drawDistinct(2, 2, 9);
