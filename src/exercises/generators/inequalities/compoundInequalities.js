@@ -10,6 +10,7 @@ import {
   INEQUALITY_SYMBOLS,
   intersectIntervals,
   isLessThan,
+  limitToFirstUse,
   mergeIntervals,
   sortAscending,
 } from '../../toolkit';
@@ -28,7 +29,7 @@ function getJoinContext([first, second], connective, intervals) {
 }
 
 function joinBounds(bounds, connective, makesMistake) {
-  const rays = [readRay(bounds[0], makesMistake), createRay(bounds[1].symbol, bounds[1].value)];
+  const rays = [createRay(bounds[0].symbol, bounds[0].value), readRay(bounds[1], makesMistake)];
   const intersects = (connective === 'and') !== makesMistake('swapConnective', { context: connective });
   const intervals = intersects ? intersectIntervals([rays[0]], [rays[1]]) : mergeIntervals(rays);
   const values = { context: getJoinContext(bounds, connective, intervals) };
@@ -100,7 +101,7 @@ function drawTwoInequalities(random) {
     const distribution = distributeFactors([second.left, second.right], makesMistake);
     const [left, right] = distribution.expressions.map(getLinearCoefficients);
     const expanded = { left, right, symbol: second.symbol };
-    const cases = solveLinearCases([first, expanded], makesMistake, connective);
+    const cases = solveLinearCases([first, expanded], limitToFirstUse(makesMistake), connective);
     if (!cases.outcomes.every(({ value }) => isWorkableSolution(value))) return null;
     const { steps, answer } = joinBounds(cases.outcomes, connective, makesMistake);
     const expansion = formatStatement(formatLinear(expanded));

@@ -169,9 +169,11 @@ export default {
       const interval = formatIntervals([createRay(isTrue ? '<' : '>', value)]);
       return createEquivalenceStatement(`${value} > x`, `x ∈ ${interval}`, { value, interval });
     },
-    nonIntegers(random) {
+    nonIntegers(random, isTrue) {
       const from = random.drawInteger(1, 9);
-      return { values: { interval: `(${from}, ${from + 1})`, example: from + 0.5 }, claim: [] };
+      const interval = `(${from}, ${from + 1})`;
+      const claim = `x ∈ ${interval} <=> ${isTrue ? `${from} < x < ${from + 1}` : 'x = x + 1'}`;
+      return { values: { interval, example: from + 0.5 }, claim };
     },
   },
 

@@ -3,14 +3,23 @@ import { createGroup, createLinearTerms, createQuotient, createTerm } from '../.
 import {
   ALL_REALS,
   createEquivalenceStatement,
+  createFraction,
   createPrompt,
   formatMath,
+  getDenominator,
   INEQUALITY_SYMBOLS,
+  makeNoMistake,
   reverseSymbol,
 } from '../../toolkit';
 import { readRay, writeIntervals } from './writeIntervals';
 
 const CANCELLATION_PROBABILITY = 0.15;
+const MAX_ENDPOINT_DENOMINATOR = 5;
+
+/** Makes the shared mistake keepDirection one of this subtopic's own, which are the first to become distractors. */
+function adoptKeepDirection(makesMistake) {
+  return (name, values) => makesMistake(name === 'linear:mistakes.keepDirection' ? 'keepDirection' : name, values);
+}
 
 /** reversalMistake names the mistake, if any, that leaves the symbol of the first step pointing the wrong way. */
 function createProblem(random, { reversalMistake, ...sides }) {
@@ -19,10 +28,15 @@ function createProblem(random, { reversalMistake, ...sides }) {
   function solve(makesMistake) {
     const reverses = reversalMistake && makesMistake(reversalMistake);
     const definition = reverses ? { ...inequality, symbol: reverseSymbol(inequality.symbol) } : inequality;
-    const { steps, symbol, value, isAlwaysTrue } = solveMultistep(definition, makesMistake);
+    const { steps, symbol, value, isAlwaysTrue } = solveMultistep(definition, adoptKeepDirection(makesMistake));
     if (value !== null && !isWorkableSolution(value)) return null;
+    // A mistake with the symbol explains the opposite ray better than a misread final line does.
+    const allowsSymbolMistake = reversalMistake || symbol !== inequality.symbol;
     const constantSolution = isAlwaysTrue ? [ALL_REALS] : [];
-    const intervals = value === null ? constantSolution : [readRay({ symbol, value }, makesMistake)];
+    const intervals =
+      value === null
+        ? constantSolution
+        : [readRay({ symbol, value }, allowsSymbolMistake ? makeNoMistake : makesMistake)];
     const { step, answer } = writeIntervals(intervals, makesMistake);
     return { steps: [steps, step], answer };
   }
@@ -45,7 +59,7 @@ function drawMultiplication(random) {
   const a = random.drawSigned(2, 8);
   const d = a * random.drawSigned(2, 9);
   const [variableSide, constantSide] = [createLinearTerms(a), [createTerm(d)]];
-  if (random.drawBoolean(0.3)) {
+  if (a > 0 && random.drawBoolean()) {
     return createProblem(random, { left: constantSide, right: variableSide, reversalMistake: 'swapSidesOnly' });
   }
   const reversalMistake = a > 0 && d < 0 ? 'reverseForNegativeSide' : undefined;
@@ -58,7 +72,6 @@ function drawNegativeCoefficient(random) {
   return createProblem(random, {
     left: [createTerm(b), createTerm(-a, 'x')],
     right: [createTerm(b - a * random.drawSigned(1, 7))],
-    reversalMistake: 'reverseAfterAdding',
   });
 }
 
@@ -80,6 +93,8 @@ function drawQuotients(random) {
   const [first, second] = random.drawDistinct(2, 2, 5);
   const [b, c, d] = [random.drawSigned(1, 6), random.drawInteger(2, 3), random.drawMember([-7, -5, -1, 1, 5, 7])];
   if (second === first * c) return null;
+  const endpoint = createFraction(first * d - second * b, second - first * c);
+  if (getDenominator(endpoint) > MAX_ENDPOINT_DENOMINATOR) return null;
   return createProblem(random, {
     left: [createQuotient(createLinearTerms(1, b), first)],
     right: [createQuotient(createLinearTerms(c, d), second)],
