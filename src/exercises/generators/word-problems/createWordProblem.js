@@ -14,6 +14,9 @@ import {
 const MAX_ANSWER = 2000;
 const MAX_DENOMINATOR = 12;
 
+// In a word problem these lead to answers that nobody would choose, such as 768 notebooks bought for 118 dollars.
+const IMPLAUSIBLE_MISTAKES = ['linear:mistakes.multiplyByCoefficient', 'terms:mistakes.ignoreUnitCoefficient'];
+
 export const createVariableTerm = (coefficient = 1) => createTerm(coefficient, 'x');
 
 /** Returns a True/False statement that shows model when isTrue, and else flawedModel. Both are equations. */
@@ -69,7 +72,9 @@ export function createWordProblem({ structure, situation, values, createModel, i
     const textValues = { ...values, ...model.textValues, unknown };
     const mistakeName = Object.keys(model.flawedEquations).find((name) => makesMistake(name, textValues));
     const [left, right] = model.flawedEquations[mistakeName] ?? model.equation;
-    const { steps, value: solution } = solveMultistep({ left, right, isDetailed }, makesMistake);
+    const makesPlausibleMistake = (name, mistakeValues) =>
+      !IMPLAUSIBLE_MISTAKES.includes(name) && makesMistake(name, mistakeValues);
+    const { steps, value: solution } = solveMultistep({ left, right, isDetailed }, makesPlausibleMistake);
     if (solution === null) return null;
 
     const quantity = chooseQuantity(model, structure, textValues, makesMistake);

@@ -49,7 +49,7 @@ function drawConsecutive(random) {
       flawedEquations: { addOffsetsOnly: [[createVariableTerm(), createTerm(gap), createTerm(2 * gap)], right] },
       askedQuantity: [1, 2 * step],
       otherQuantity: [1, step],
-      textValues: { gap, offset: 2 * gap },
+      textValues: { gap: step, offset: 2 * step },
     };
   }
 
@@ -65,6 +65,7 @@ function drawSumAndDifference(random) {
     structure: 'sumAndDifference',
     situation: random.drawMember(['numbers', 'ribbon', 'votes']),
     values: { total, difference },
+    isCount: true,
     createModel: () => ({
       equation: [createSum(difference), right],
       flawedEquations: {
@@ -78,7 +79,9 @@ function drawSumAndDifference(random) {
 }
 
 function drawSplitTotal(random) {
-  const [factor, smaller, excess] = [random.drawInteger(2, 4), random.drawInteger(7, 18), random.drawInteger(2, 10)];
+  const [factor, smaller] = [random.drawInteger(2, 4), random.drawInteger(7, 18)];
+  // A multiple of factor + 1 gives the flawed equations integer solutions too.
+  const excess = (factor + 1) * random.drawInteger(1, 3);
   const larger = factor * smaller - excess;
   if (larger <= smaller) return null;
   const total = smaller + larger;

@@ -8,6 +8,8 @@ import {
 } from './createWordProblem';
 
 const PERCENT_OF_RATE = [100, 0];
+const COUNT_SITUATIONS = ['students', 'visitors', 'club'];
+const MAX_TIP_PERCENT = 25;
 
 /** Returns percent as a decimal rate, and the step that converts it. */
 function convertPercent(percent, makesMistake) {
@@ -36,7 +38,8 @@ function drawWhole(random) {
   }
 
   const situation = random.drawMember(['number', 'students', 'savings']);
-  return createWordProblem({ structure: 'findWhole', situation, values: { part, percent }, createModel });
+  const isCount = COUNT_SITUATIONS.includes(situation);
+  return createWordProblem({ structure: 'findWhole', situation, values: { part, percent }, isCount, createModel });
 }
 
 function drawPercent(random) {
@@ -81,7 +84,9 @@ function drawOriginalAmount(random, structure, situations, sign) {
   }
 
   const situation = random.drawMember(situations);
-  return createWordProblem({ structure, situation, values: { newAmount, percent }, createModel });
+  if (situation === 'bill' && percent > MAX_TIP_PERCENT) return null;
+  const isCount = COUNT_SITUATIONS.includes(situation);
+  return createWordProblem({ structure, situation, values: { newAmount, percent }, isCount, createModel });
 }
 
 function drawInterestRate(random) {
