@@ -78,7 +78,7 @@ function createTrinomialProblem(roots, sign) {
     const steps = [
       step,
       createEqualStep('writeTrinomial', pattern, values),
-      createEqualStep(sign < 0 ? 'applyDifferenceSquared' : 'applySumSquared', answer, { a, b }),
+      createEqualStep(shownSign < 0 ? 'applyDifferenceSquared' : 'applySumSquared', answer, { a, b }),
     ];
     return { steps, answer };
   });
