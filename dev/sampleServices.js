@@ -15,7 +15,8 @@ const SCENARIOS = {
 };
 
 /**
- * Returns in-memory services with the records of scenario and a seeded random source. settings overrides fields.
+ * Returns in-memory services with the records of scenario and a seeded random source.
+ * settings overrides fields of the settings, and progress replaces the scenario's progress.
  * The clock starts at a fixed date and follows real time. With isClockStopped, only clock.advanceTime moves it.
  */
 export function createSampleServices({
@@ -23,6 +24,7 @@ export function createSampleServices({
   language = 'en',
   seed = 1,
   settings,
+  progress,
   isClockStopped = false,
 } = {}) {
   if (!(scenario in SCENARIOS)) {
@@ -30,7 +32,7 @@ export function createSampleServices({
   }
   const records = SCENARIOS[scenario]();
   const services = createFakeServices({
-    progress: records.progress,
+    progress: progress ?? records.progress,
     settings: { ...records.settings, ...settings },
     deviceLanguage: language,
     seed,

@@ -1,5 +1,6 @@
 import { generateNextItem } from '../../../src/exercises';
 import { createRandom } from '../../../src/exercises/random';
+import { createSubtopicProgress } from '../../../test/fakes';
 import { findDisplayedItem } from '../../../test/e2e/support/findDisplayedItem';
 import { pressKeys, typeOnKeypad } from '../../../test/e2e/support/pressKeys';
 
@@ -58,13 +59,16 @@ function createLearner({ page, t }, kind, subtopicId) {
   return { page, t, tap, getFirstItem, select, submitChoice, type, submitTyped, answerItems, completeSession };
 }
 
-function createState(name, { kind = 'practice', subtopicId = FACTORING_ID, ...launchOptions }, play) {
+function createState(name, { kind = 'practice', subtopicId = FACTORING_ID, difficulty, ...launchOptions }, play) {
   return {
     name,
     scenario: 'empty',
     seed: SEED,
     route: 'Exercise',
     params: { kind, subtopicId },
+    progress: difficulty && {
+      subtopicProgress: createSubtopicProgress({ [subtopicId]: { currentDifficulty: difficulty } }),
+    },
     ...launchOptions,
     prepare: (context) => play?.(createLearner(context, kind, subtopicId)),
   };
@@ -74,12 +78,33 @@ async function submitWrongForm({ submitTyped }) {
   await submitTyped((item) => item.prompt.math[0]);
 }
 
-async function guessEveryItem({ submitChoice, tap }) {
-  for (let itemIndex = 0; itemIndex < 5; itemIndex += 1) {
-    await submitChoice(0);
-    await tap('actions.next');
-  }
+function guessItems(itemCount) {
+  return async ({ submitChoice, tap }) => {
+    for (let itemIndex = 0; itemIndex < itemCount; itemIndex += 1) {
+      await submitChoice(0);
+      await tap('actions.next');
+    }
+  };
 }
+
+async function showMissedItems(learner) {
+  await guessItems(10)(learner);
+  const heading = learner.page.getByRole('heading', { name: learner.t('exercise:summary.missed') });
+  await heading.evaluate((element) => element.scrollIntoView());
+}
+
+/** Opens the steps and scrolls to the first figure after the problem. */
+async function showStepFigure({ page, tap }) {
+  await tap('actions.giveUp');
+  const figure = page.locator('[aria-modal] [role=img]').first();
+  await figure.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+const GRAPH = { subtopicId: 'quadratic-vertex-form', difficulty: 3 };
+const WORD_PROBLEM = { subtopicId: 'mixture-problems', difficulty: 4 };
+const SYSTEM = { subtopicId: 'three-variable-systems', difficulty: 4 };
+const MATRIX = { subtopicId: 'matrix-operations', difficulty: 3 };
+const guessFirstOption = ({ submitChoice }) => submitChoice(0);
 
 export default [
   createState('typing', {}, ({ type }) => type((item) => item.expected)),
@@ -120,5 +145,34 @@ export default [
   createState('summary-rule', { ...OPTIONS, scenario: 'complete' }, ({ completeSession }) =>
     completeSession('+--+--+--+'),
   ),
-  createState('summary-concept', { kind: 'concept' }, guessEveryItem),
+  createState('summary-concept', { kind: 'concept' }, guessItems(5)),
+  createState('summary-graphs', { ...GRAPH, ...OPTIONS }, showMissedItems),
+  createState('summary-word-problems', { ...WORD_PROBLEM, ...OPTIONS }, showMissedItems),
+  createState('graph', GRAPH),
+  createState('graph-expanded', GRAPH, async ({ page, t }) => {
+    // A tall screen shows the whole graph and has no such button.
+    if (page.viewportSize().height < 700) await page.getByRole('button', { name: t('exercise:prompt.expand') }).click();
+  }),
+  createState('graph-options', { ...GRAPH, ...OPTIONS }, guessFirstOption),
+  createState('word-problem', WORD_PROBLEM),
+  createState('system', SYSTEM),
+  createState('system-options', { ...SYSTEM, ...OPTIONS }),
+  createState('matrix', MATRIX),
+  createState('matrix-three-rows', { subtopicId: 'inverse-matrices', difficulty: 5 }),
+  createState('matrix-augmented', { subtopicId: 'row-reduction', difficulty: 5 }),
+  createState('matrix-wrong', MATRIX, async ({ page, t, tap }) => {
+    await pressKeys(page, ['1', 'right', '2', 'right', '3', 'right', '4'], t);
+    await tap('actions.check');
+  }),
+  createState('matrix-options', { subtopicId: 'row-reduction', difficulty: 5, ...OPTIONS }, guessFirstOption),
+  createState('steps-number-line', { subtopicId: 'compound-inequalities', difficulty: 3 }, showStepFigure),
+  createState('steps-sign-chart', { subtopicId: 'rational-inequalities', difficulty: 4 }, showStepFigure),
+  createState('steps-long-division', { subtopicId: 'divide-polynomials', difficulty: 4 }, showStepFigure),
+  createState('order-sentences', { ...WORD_PROBLEM, kind: 'order' }),
+  createState('order-graph', { ...GRAPH, kind: 'order' }),
+  createState('error-sentences', { ...WORD_PROBLEM, kind: 'error' }, guessFirstOption),
+  createState('error-graph', { ...GRAPH, kind: 'error' }),
+  createState('true-false-graph', { kind: 'truefalse', subtopicId: 'domain-range-from-graphs', difficulty: 3 }),
+  createState('topic-review', { params: { kind: 'topicReview', topicId: 'conic-sections' } }),
+  createState('mixed-review', { scenario: 'sample', params: { kind: 'mixedReview' } }),
 ];

@@ -1,3 +1,7 @@
+import { FAKE_START_TIME } from '../../../test/fakes';
+
+const PLACEMENT_DATE = new Date(FAKE_START_TIME).toISOString();
+
 function clickButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }
@@ -49,6 +53,11 @@ export default [
     params: { highlightedSubtopicId: 'exponential-functions' },
     prepare: waitForGlyphs,
   },
+  ...['distance-and-midpoint', 'piecewise-functions'].map((subtopicId) => ({
+    name: `map-suggestion-${subtopicId}`,
+    progress: { placementResult: { score: 8, recommendedSubtopicId: subtopicId, takenAt: PLACEMENT_DATE } },
+    prepare: waitForGlyphs,
+  })),
   { name: 'map-complete', scenario: 'complete', prepare: waitForGlyphs },
   { name: 'topic', prepare: ({ page, t }) => clickButton(page, t('curriculum:topics.linear-equations')) },
   {
@@ -56,6 +65,7 @@ export default [
     route: 'Review',
     prepare: ({ page, t }) => clickButton(page, t('curriculum:subtopics.equations-by-factoring')),
   },
+  { name: 'topic-long-rules', route: 'Topic', params: { topicId: 'conic-sections', subtopicId: 'hyperbolas' } },
   { name: 'review', route: 'Review', prepare: waitForGlyphs },
   { name: 'review-empty', scenario: 'empty', route: 'Review' },
   { name: 'profile', route: 'Profile' },

@@ -10,15 +10,15 @@ function getFieldStatus(feedback, hasParseError) {
 }
 
 /** The answer field, and under it the parse error for as long as the text that caused it is unchanged. */
-export default function AnswerInput({ editor, item, feedback, parseError }) {
+export default function AnswerInput({ editor, item, feedback, parseError, isDense }) {
   const hasParseError = useSyncExternalStore(
     editor.subscribe,
     () => parseError !== null && parseError.text === editor.getText(),
   );
 
   return (
-    <Column $gap="xs">
-      <AnswerField editor={editor} item={item} status={getFieldStatus(feedback, hasParseError)} />
+    <Column $fill $gap="xs">
+      <AnswerField editor={editor} item={item} status={getFieldStatus(feedback, hasParseError)} isDense={isDense} />
       {hasParseError && <ParseErrorMessage hint={parseError.hint} />}
     </Column>
   );

@@ -8,7 +8,7 @@ import DifficultyBars from './DifficultyBars';
 import SessionHeader from './SessionHeader';
 
 const SubtopicRow = styled(Row)`
-  padding: ${({ theme, $isShort }) => `0px ${theme.spacing.lg}px ${$isShort ? theme.spacing.xs : 0}px`};
+  padding: 0px ${({ theme }) => theme.spacing.lg}px;
 `;
 
 /** The session's progress above the item's subtopic, difficulty and Rule button. */
@@ -20,9 +20,9 @@ export default function ExerciseHeader({ item, onOpenRule, ...sessionHeaderProps
   return (
     <>
       <SessionHeader {...sessionHeaderProps} action={isShortScreen && <IconButton color="primary" {...ruleProps} />} />
-      <SubtopicRow $gap="md" $isShort={isShortScreen}>
+      <SubtopicRow $gap="md">
         <Column $fill>
-          <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
+          <AppText variant={isShortScreen ? 'captionStrong' : 'label'} color="textMuted" maxFontSizeMultiplier={1.3}>
             {t(getSubtopic(item.subtopicId).nameKey)}
           </AppText>
         </Column>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
 import useAnnouncement from '../../hooks/useAnnouncement';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import { speakMath, speakText } from '../../typesetting';
 import { MathText } from '../math';
 import { ActionBar, Button, Heading, Icon, Pill, Row, ScrollContent } from '../ui';
@@ -64,6 +65,8 @@ export default function FeedbackPanel({
   const { title, detail } = translateFeedback(t, feedback);
   // Find error shows the corrected step after a right choice too.
   const showsAnswer = result === 'wrong' || result === 'revealed' || item.answerKind === 'stepIndex';
+  // On a short screen, a long explanation would push a one-line answer out of view.
+  const isAnswerFirst = useIsShortScreen() && !item.cards;
 
   const spokenParts = [speakText(title, t), speakText(detail, t), showsAnswer && speakExpectedAnswer(t, item)];
   useAnnouncement(spokenParts.filter(Boolean).join('\n'));
@@ -84,8 +87,9 @@ export default function FeedbackPanel({
           </Title>
           {isHarderNext && <Pill variant="surface" tone={tone} icon="trending-up" label={t('feedback.harderNext')} />}
         </Row>
+        {showsAnswer && isAnswerFirst && <ExpectedAnswer item={item} />}
         {detail !== '' && <MathText>{detail}</MathText>}
-        {showsAnswer && <ExpectedAnswer item={item} />}
+        {showsAnswer && !isAnswerFirst && <ExpectedAnswer item={item} />}
         {suggestion && <StuckNotice suggestion={suggestion} onOpenRule={onOpenRule} />}
       </ScrollContent>
       <Actions style={{ marginBottom: insets.bottom }}>

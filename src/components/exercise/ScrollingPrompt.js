@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
+import useIsLargeText from '../../hooks/useIsLargeText';
 import useSheet from '../../hooks/useSheet';
 import { Button, IconButton, Sheet } from '../ui';
 import PromptCard from './PromptCard';
@@ -19,15 +20,25 @@ const ExpandButton = styled(IconButton)`
   background-color: ${({ theme }) => theme.tones.primary.tint};
 `;
 
-/** A prompt that gives way to the answer field. When it does not fit, it scrolls and can open in a sheet. */
-export default function ScrollingPrompt({ item }) {
+/**
+ * A prompt that gives way to the answer field. When it does not fit, it calls onOverflow, scrolls and can open at
+ * full size in a sheet.
+ */
+export default function ScrollingPrompt({ item, isDense, onOverflow }) {
   const { t } = useTranslation('exercise');
   const { spacing } = useTheme();
+  const isLargeText = useIsLargeText();
   const sheet = useSheet();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   // A prompt that loses only the card's padding is still fully readable.
-  const isClipped = contentHeight - viewportHeight > spacing.lg + spacing.xs;
+  const isClipped = contentHeight - viewportHeight > (isDense ? spacing.sm : spacing.lg) + spacing.xs;
+  const needsFullSize = isDense && (isLargeText || item.figure?.type === 'graph');
+
+  const reportOverflow = useEffectEvent(onOverflow);
+  useEffect(() => {
+    if (isClipped) reportOverflow();
+  }, [isClipped, viewportHeight]);
 
   return (
     <Viewport>
@@ -38,9 +49,9 @@ export default function ScrollingPrompt({ item }) {
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         onContentSizeChange={(width, height) => setContentHeight(height)}
       >
-        <PromptCard item={item} />
+        <PromptCard item={item} density={isDense ? 'dense' : 'regular'} />
       </ScrollView>
-      {isClipped && (
+      {(isClipped || needsFullSize) && (
         <ExpandButton icon="expand-outline" color="primary" label={t('prompt.expand')} onPress={() => sheet.open()} />
       )}
       <Sheet
@@ -49,7 +60,7 @@ export default function ScrollingPrompt({ item }) {
         footer={<Button title={t('actions.done')} onPress={sheet.close} />}
         onClose={sheet.close}
       >
-        <PromptCard item={item} />
+        <PromptCard item={item} density="regular" />
       </Sheet>
     </Viewport>
   );

@@ -13,6 +13,12 @@ const DRAG_ACTIVATION_DISTANCE = 5;
 const LONG_PRESS_DELAY_MS = 200;
 const ACTION_OFFSETS = { moveUp: -1, moveDown: 1 };
 
+/**
+ * The list reports a drop only when its spring ends. Reanimated 4 ignores the list's own rest thresholds, and its
+ * default energyThreshold would delay the new order until well after the card looks still.
+ */
+const DROP_SPRING_CONFIG = { energyThreshold: 1e-4 };
+
 const HANDLE_STYLE = { position: 'absolute', top: 0, right: 0, bottom: 0, width: 56, touchAction: 'none' };
 
 function swapEntries(order, firstPosition, secondPosition) {
@@ -115,6 +121,7 @@ export default function SortableCardList({ cards, order, correctOrder, header, f
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : SCROLL_ACTIVATION_DISTANCE}
+      animationConfig={DROP_SPRING_CONFIG}
       alwaysBounceVertical={false}
       containerStyle={{ flex: 1 }}
       style={{ flex: 1 }}

@@ -21,7 +21,7 @@ export default function TruthButtons({ selectedIndex, correctIndex, onCardRef, o
           disabled={correctIndex !== undefined}
           onPress={() => onSelect(index)}
         >
-          <AppText variant="title" align="center" maxFontSizeMultiplier={1.2}>
+          <AppText variant="title" align="center" maxFontSizeMultiplier={1.1}>
             {t(`choice.${truthValue}`)}
           </AppText>
         </ChoiceCard>

@@ -22,17 +22,17 @@ const Frame = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-/** The typeset answer of editor. status is editing, parseError, or the result that it was given. */
-export default function AnswerField({ editor, item, status = 'editing' }) {
+/** The typeset answer of editor. status is editing, parseError, or the result that it was given. isDense makes it lower. */
+export default function AnswerField({ editor, item, status = 'editing', isDense = false }) {
   const state = useSyncExternalStore(editor.subscribe, editor.getState);
   const onMoveCaret = EDITABLE_STATUSES.includes(status) ? editor.moveCaret : undefined;
 
   return (
     <Frame $status={status}>
       {state.columnCount ? (
-        <MatrixGrid state={state} onMoveCaret={onMoveCaret} />
+        <MatrixGrid state={state} isDense={isDense} onMoveCaret={onMoveCaret} />
       ) : (
-        <AnswerLine state={state} prefix={item.answerPrefix} onMoveCaret={onMoveCaret} />
+        <AnswerLine state={state} isDense={isDense} prefix={item.answerPrefix} onMoveCaret={onMoveCaret} />
       )}
     </Frame>
   );

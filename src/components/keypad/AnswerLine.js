@@ -8,9 +8,10 @@ import { speakMath, typesetMath } from '../../typesetting';
 import EditableMath from './EditableMath';
 
 const LINE_BOX = { minHeight: 56, paddingX: 16, paddingY: 8 };
+const DENSE_LINE_BOX = { minHeight: 44, paddingX: 12, paddingY: 4 };
 
 /** A one-cell answer after its optional prefix, a MathString. Without onMoveCaret the line is read-only. */
-export default function AnswerLine({ state: { cells, caret }, prefix, onMoveCaret }) {
+export default function AnswerLine({ state: { cells, caret }, prefix, isDense, onMoveCaret }) {
   const { t, i18n } = useTranslation();
   const { mathSizes } = useTheme();
   const { language } = i18n;
@@ -28,9 +29,9 @@ export default function AnswerLine({ state: { cells, caret }, prefix, onMoveCare
         cellIndex={0}
         caret={onMoveCaret ? caret : null}
         onMoveCaret={onMoveCaret}
-        box={LINE_BOX}
+        box={isDense ? DENSE_LINE_BOX : LINE_BOX}
         size={mathSizes.answer}
-        hint={onMoveCaret && t('keypad:emptyHint')}
+        hint={onMoveCaret && !prefix && t('keypad:emptyHint')}
         prefixLayouts={prefixLayouts}
       />
     </View>

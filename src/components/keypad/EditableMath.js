@@ -14,6 +14,7 @@ const MIN_EXTENT = { ascent: 0.95, depth: 0.4 };
 /** Taller math is scaled down, so that the field never pushes the keypad off the screen. */
 const MAX_MATH_HEIGHT = 104;
 const MAX_FONT_SCALE = 1.5;
+const MAX_HINT_FONT_SCALE = 1.3;
 
 const PREFIX_GAP_EM = 0.28;
 const NO_PREFIX = [];
@@ -83,7 +84,7 @@ function EditableMath({
           <MathGlyphs key={index} layout={part} size={size} style={{ marginTop: baseline - part.ascent * size }} />
         ))}
         {hint && cell.length === 0 && (
-          <AppText color="textMuted" style={{ alignSelf: 'center' }}>
+          <AppText color="textMuted" maxFontSizeMultiplier={MAX_HINT_FONT_SCALE} style={{ alignSelf: 'center' }}>
             {hint}
           </AppText>
         )}

@@ -5,6 +5,9 @@ import { speakRow, splitMatrixRows } from '../../editor';
 import EditableMath from './EditableMath';
 
 const CELL_BOX = { minHeight: 42, paddingX: 8, paddingY: 3 };
+/** Three rows of these are as high as two regular rows. The arrow keys also reach every cell. */
+const DENSE_CELL_BOX = { minHeight: 28, paddingX: 4, paddingY: 2 };
+const DENSE_MATH_SIZE = 17;
 const MAX_CELL_WIDTH = 88;
 const BRACKET_THICKNESS = 1.5;
 
@@ -26,7 +29,7 @@ const Bracket = styled.View`
 const Rows = styled.View`
   flex: 1;
   gap: ${({ theme }) => theme.spacing.xs}px;
-  padding: ${({ theme }) => theme.spacing.xs}px 0;
+  padding: ${({ theme }) => theme.spacing.xxs}px 0;
 `;
 
 const CellRow = styled.View`
@@ -45,9 +48,11 @@ const Cell = styled.View`
 `;
 
 /** A field per matrix entry, between brackets. Without onMoveCaret the grid is read-only. */
-export default function MatrixGrid({ state: { cells, columnCount, caret }, onMoveCaret }) {
+export default function MatrixGrid({ state: { cells, columnCount, caret }, isDense, onMoveCaret }) {
   const { t, i18n } = useTranslation();
   const { mathSizes } = useTheme();
+  const rows = splitMatrixRows(cells, columnCount);
+  const hasDenseCells = isDense && rows.length > 2;
 
   function renderCell(cell, rowIndex, columnIndex) {
     const cellIndex = rowIndex * columnCount + columnIndex;
@@ -70,8 +75,8 @@ export default function MatrixGrid({ state: { cells, columnCount, caret }, onMov
           cellIndex={cellIndex}
           caret={isActive ? caret : null}
           onMoveCaret={onMoveCaret}
-          box={CELL_BOX}
-          size={mathSizes.step}
+          box={hasDenseCells ? DENSE_CELL_BOX : CELL_BOX}
+          size={hasDenseCells ? DENSE_MATH_SIZE : mathSizes.step}
         />
       </Cell>
     );
@@ -81,7 +86,7 @@ export default function MatrixGrid({ state: { cells, columnCount, caret }, onMov
     <Matrix $columnCount={columnCount}>
       <Bracket style={{ borderLeftWidth: BRACKET_THICKNESS }} />
       <Rows>
-        {splitMatrixRows(cells, columnCount).map((rowCells, rowIndex) => (
+        {rows.map((rowCells, rowIndex) => (
           <CellRow key={rowIndex}>
             {rowCells.map((cell, columnIndex) => renderCell(cell, rowIndex, columnIndex))}
           </CellRow>

@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 
+import ActionBar from './ActionBar';
 import AppModal from './AppModal';
 import AppText from './AppText';
 import Button from './Button';
@@ -17,6 +18,9 @@ const Panel = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
+/** The buttons stay in view while the message scrolls, so they must leave it room. */
+const MAX_BUTTON_FONT_SCALE = 1.4;
+
 export default function Dialog({
   isVisible,
   icon,
@@ -31,7 +35,7 @@ export default function Dialog({
   return (
     <AppModal isVisible={isVisible} placement="center" onClose={onCancel}>
       <Panel aria-modal onAccessibilityEscape={onCancel}>
-        <ScrollContent alwaysBounceVertical={false}>
+        <ScrollContent alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={{ paddingBottom: 0 }}>
           <Column $gap="sm" $align="center">
             {icon && <IconCircle icon={icon} tone={tone} size={56} />}
             <Heading variant="title" align="center">
@@ -41,11 +45,17 @@ export default function Dialog({
               {message}
             </AppText>
           </Column>
-          <Column $gap="sm">
-            <Button title={confirmLabel} tone={tone} onPress={onConfirm} />
-            <Button title={cancelLabel} variant="outline" tone="neutral" onPress={onCancel} />
-          </Column>
         </ScrollContent>
+        <ActionBar>
+          <Button title={confirmLabel} maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE} tone={tone} onPress={onConfirm} />
+          <Button
+            title={cancelLabel}
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+            variant="outline"
+            tone="neutral"
+            onPress={onCancel}
+          />
+        </ActionBar>
       </Panel>
     </AppModal>
   );

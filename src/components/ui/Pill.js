@@ -36,7 +36,7 @@ export default function Pill({
     <>
       {icon && <Icon name={icon} size={15} color={contentColor} />}
       {children ?? (
-        <AppText variant="label" color={contentColor}>
+        <AppText variant="label" color={contentColor} maxFontSizeMultiplier={1.4}>
           {label}
         </AppText>
       )}

@@ -5,6 +5,7 @@ import Touchable from './Touchable';
 
 const Track = styled.View`
   flex-direction: row;
+  flex-wrap: wrap;
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ theme }) => theme.colors.track};
 `;

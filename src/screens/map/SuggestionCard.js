@@ -8,7 +8,6 @@ import useIsLargeText from '../../hooks/useIsLargeText';
 
 const Container = styled(Card)`
   gap: ${({ theme }) => theme.spacing.xs}px;
-  width: ${({ $width }) => $width}px;
   background-color: ${({ theme, $isLeading }) => ($isLeading ? theme.colors.primary : theme.colors.surface)};
 `;
 
@@ -19,7 +18,7 @@ const Formula = styled.View`
 `;
 
 /** reason is placement, weak or next. The leading card is filled, as the main action of the Map. */
-export default function SuggestionCard({ subtopic, reason, isLeading, width, onPress }) {
+export default function SuggestionCard({ subtopic, reason, isLeading, style, onPress }) {
   const { t } = useTranslation('home');
   const isLargeText = useIsLargeText();
   const name = t(subtopic.nameKey);
@@ -31,7 +30,7 @@ export default function SuggestionCard({ subtopic, reason, isLeading, width, onP
       label={t('practiceSubtopic', { name })}
       accessibilityHint={caption}
       onPress={onPress}
-      $width={width}
+      style={style}
       $isLeading={isLeading}
     >
       <Row $justify="space-between" $wrap={isLargeText}>

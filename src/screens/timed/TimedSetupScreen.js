@@ -17,6 +17,7 @@ import {
 } from '../../components/ui';
 import { getLevelTopics, getTopic, LEVELS } from '../../content';
 import { useProgress } from '../../context';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import getScopeName from './getScopeName';
 import ScopeOption from './ScopeOption';
 
@@ -24,6 +25,7 @@ import ScopeOption from './ScopeOption';
 export default function TimedSetupScreen({ navigation, route }) {
   const { t } = useTranslation('timed');
   const { timedBests } = useProgress().progress;
+  const isLargeText = useIsLargeText();
   const [selectedScopeId, setSelectedScopeId] = useState(route.params?.scopeId ?? LEVELS[0]);
   const level = getTopic(selectedScopeId)?.level ?? selectedScopeId;
   const scopeIds = [level, ...getLevelTopics(level).map(({ id }) => id)];
@@ -33,7 +35,7 @@ export default function TimedSetupScreen({ navigation, route }) {
       <ScreenHeader title={t('common:modes.timed')} />
       <ScrollContent>
         <Row $gap="md">
-          <IconCircle icon="timer-outline" tone="streak" size={56} />
+          {!isLargeText && <IconCircle icon="timer-outline" tone="streak" size={56} />}
           <Column $fill $gap="xxs">
             <Heading variant="title">{t('setup.title')}</Heading>
             <AppText variant="detail" color="textMuted">

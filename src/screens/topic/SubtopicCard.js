@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { MathText } from '../../components/math';
+import { MathText, MathView } from '../../components/math';
 import { AppText, Card, Icon, Row, Stars, Touchable } from '../../components/ui';
 import useIsLargeText from '../../hooks/useIsLargeText';
 import { speakText } from '../../typesetting';
@@ -19,6 +19,7 @@ const Summary = styled(Touchable)`
 `;
 
 const Actions = styled.View`
+  gap: ${({ theme }) => theme.spacing.md}px;
   padding: ${({ theme }) => theme.spacing.lg - 2}px;
   padding-top: 0px;
 `;
@@ -50,6 +51,7 @@ export default function SubtopicCard({ subtopic, tone, starCount, isExpanded, on
       </Summary>
       {isExpanded && (
         <Actions>
+          <MathView math={t(subtopic.formulaKey)} align="center" />
           <ModeButtons subtopic={subtopic} tone={tone} />
         </Actions>
       )}
