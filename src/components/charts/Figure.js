@@ -8,8 +8,11 @@ import { translateMessage } from '../../locales';
 import { speakText } from '../../typesetting';
 import Drawing from './Drawing';
 
-/** A graph, number line, sign chart or division, centered in its parent's width. Only a graph adapts to maxHeight. */
-function Figure({ figure, maxHeight }) {
+/**
+ * A graph, number line, sign chart or division, centered in its parent's width. Only a graph's layout adapts to
+ * maxHeight. A drawing that is still higher is scaled down, to minScale at most.
+ */
+function Figure({ figure, maxHeight = Infinity, minScale = 1 }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   const { sizes, spacing } = useTheme();
@@ -20,6 +23,7 @@ function Figure({ figure, maxHeight }) {
     () => layoutFigure(figure, { width, maxHeight, language }),
     [figure, width, maxHeight, language],
   );
+  const scale = Math.min(1, width / drawing.width, Math.max(minScale, maxHeight / drawing.height));
   const description = figure.description ?? { key: `figures:${figure.type}` };
 
   // A screen that another one covers can report a width of 0.
@@ -32,7 +36,7 @@ function Figure({ figure, maxHeight }) {
       accessibilityLabel={speakText(translateMessage(t, description), t)}
       onLayout={handleLayout}
     >
-      <Drawing drawing={drawing} scale={Math.min(1, width / drawing.width)} />
+      <Drawing drawing={drawing} scale={scale} />
     </Container>
   );
 }

@@ -14,8 +14,9 @@ const FIGURE_HEIGHT_RATIO = 0.29;
 const MIN_FIGURE_HEIGHT = 200;
 const DENSE_FIGURE_HEIGHT_RATIO = 0.25;
 const DENSE_MATH_SIZE = 18;
-/** The limit above the keypad, where a sheet offers the problem at the full text size. */
+/** The limits above the keypad, where a sheet offers the problem at full size. */
 const MAX_DENSE_FONT_SCALE = 1.3;
+const MIN_DENSE_FIGURE_SCALE = 0.72;
 const LARGE_MATH_SIZE = 32;
 /** The longest MathString that stays on one line at LARGE_MATH_SIZE. */
 const MAX_LARGE_MATH_LENGTH = 18;
@@ -78,7 +79,13 @@ function PromptCard({ item, instruction, isLarge = false, density = 'auto' }) {
       {item.prompt.math.map((line, index) => (
         <MathView key={index} math={line} size={mathSize} align="center" />
       ))}
-      {item.figure && <Figure figure={item.figure} maxHeight={figureHeight} />}
+      {item.figure && (
+        <Figure
+          figure={item.figure}
+          maxHeight={figureHeight}
+          minScale={density === 'dense' ? MIN_DENSE_FIGURE_SCALE : 1}
+        />
+      )}
     </Container>
   );
 }

@@ -26,7 +26,7 @@ const LabelRow = styled(Row)`
 export default function TypedAnswer({ item, feedback, parseError, onCheck, onGiveUp }) {
   const { t } = useTranslation('exercise');
   const editor = useAnswerEditor(item);
-  const startsCompact = useIsShortScreen() || Boolean(item.figure) || item.answerKind === 'matrix';
+  const startsCompact = useIsShortScreen() || Boolean(item.figure);
   const [layout, setLayout] = useState(startsCompact ? 'compact' : 'regular');
   const isCompact = layout !== 'regular';
   const isDense = layout === 'dense';

@@ -1,4 +1,4 @@
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
 import ActionBar from './ActionBar';
 import AppModal from './AppModal';
@@ -32,10 +32,15 @@ export default function Dialog({
   onConfirm,
   onCancel,
 }) {
+  const { spacing } = useTheme();
   return (
     <AppModal isVisible={isVisible} placement="center" onClose={onCancel}>
       <Panel aria-modal onAccessibilityEscape={onCancel}>
-        <ScrollContent alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={{ paddingBottom: 0 }}>
+        <ScrollContent
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={{ paddingBottom: spacing.sm }}
+        >
           <Column $gap="sm" $align="center">
             {icon && <IconCircle icon={icon} tone={tone} size={56} />}
             <Heading variant="title" align="center">
