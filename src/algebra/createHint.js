@@ -1,8 +1,5 @@
 import { isDecimal } from './nodes';
-import { mapChildren, printMath } from './notation';
-
-const wrapNode = (body) => ({ type: 'group', bracket: '(', body });
-const isAtomic = (node) => ['number', 'symbol', 'constant'].includes(node.type);
+import { createGroup, isAtom, mapChildren, printMath } from './notation';
 
 function needsBrackets(child, parent) {
   switch (parent.type) {
@@ -13,12 +10,12 @@ function needsBrackets(child, parent) {
     case 'fraction':
       return ['sum', 'fraction'].includes(child.type) || (child.type === 'product' && child === parent.denominator);
     case 'power':
-      return child === parent.base ? !isAtomic(child) && child.type !== 'abs' : !isAtomic(child) || isDecimal(child);
+      return child === parent.base ? !isAtom(child) && child.type !== 'abs' : !isAtom(child) || isDecimal(child);
     case 'postfix':
     case 'symbol':
-      return !isAtomic(child);
+      return !isAtom(child);
     case 'log':
-      return child === parent.base && !isAtomic(child);
+      return child === parent.base && !isAtom(child);
     default:
       return false;
   }
@@ -26,7 +23,7 @@ function needsBrackets(child, parent) {
 
 function addBrackets(node) {
   const copy = mapChildren(node, (child) =>
-    needsBrackets(child, node) ? wrapNode(addBrackets(child)) : addBrackets(child),
+    needsBrackets(child, node) ? createGroup(addBrackets(child)) : addBrackets(child),
   );
   if (copy.type !== 'product') return copy;
   const factors = copy.factors.map((factor, index) =>

@@ -1,11 +1,10 @@
-import { getChildren, printMath, someNode } from './notation';
+import { createNumber, getChildren, printMath, someNode } from './notation';
 
 // Helpers for normalised trees, which have no group nodes (see input/normalizeTree).
 
 const OPERATION_TYPES = ['number', 'symbol', 'fraction', 'power', 'postfix', 'abs', 'root', 'log'];
 const NUMERIC_CONSTANTS = ['i', 'e', 'pi'];
 
-export const createNumber = (value) => ({ type: 'number', value: String(value), isRepeating: false });
 export const createSum = (terms) => ({ type: 'sum', terms });
 export const createProduct = (nodes) => ({ type: 'product', factors: nodes.map((node) => ({ operator: '', node })) });
 

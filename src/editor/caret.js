@@ -4,7 +4,7 @@ export function setCaret(state, path, offset) {
   return { ...state, caret: { path, offset } };
 }
 
-export function moveToRowEnd(state, path) {
+function moveToRowEnd(state, path) {
   return setCaret(state, path, getRow(state, path).length);
 }
 

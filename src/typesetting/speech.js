@@ -1,6 +1,7 @@
+import { isAtom } from '../algebra/notation';
 import { splitMathSegments } from '../locales';
 import { hasDecimalMember } from './formula/buildMathTree';
-import { isAtom, parseFormula } from './formula/parseFormula';
+import { parseFormula } from './formula/parseFormula';
 
 // Every speaker takes a node and say(key, values), which translates a key of the speech namespace.
 

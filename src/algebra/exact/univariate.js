@@ -35,7 +35,7 @@ export function getRemainder(dividend, divisor) {
   return getRemainder(getPrimitivePart(trimCoefficients(difference)), divisor);
 }
 
-export function getPolynomialGcd(first, second) {
+function getPolynomialGcd(first, second) {
   return second.length === 0 ? first : getPolynomialGcd(second, getRemainder(first, second));
 }
 

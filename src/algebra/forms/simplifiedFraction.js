@@ -3,8 +3,8 @@ import { getGcd } from '../exact/integers';
 import { getContent, getDegree } from '../exact/polynomial';
 import { toFormalValue } from '../exact/toExactValue';
 import { haveCommonFactor } from '../exact/univariate';
-import { createNumber, createProduct, hasImaginaryUnit, hasVariable, isDecimal } from '../nodes';
-import { getChildren, someNode } from '../notation';
+import { createProduct, hasImaginaryUnit, hasVariable, isDecimal } from '../nodes';
+import { createNumber, getChildren, someNode } from '../notation';
 import { isFractionalPower, toRadical } from './simplifiedRadical';
 import { getBase, getTerms, isGroupedSum, isNumber } from './terms';
 

@@ -3,7 +3,8 @@ import { factorInteger, getGcd } from '../exact/integers';
 import { getAtoms, getContent, getDegree } from '../exact/polynomial';
 import { hasRepeatedFactor, holdsInVariable } from '../exact/univariate';
 import { toRational } from '../exact/toExactValue';
-import { createNumber, getRootIndex, hasVariable } from '../nodes';
+import { getRootIndex, hasVariable } from '../nodes';
+import { createNumber } from '../notation';
 import { getIntegerPolynomial } from './terms';
 
 const MAX_RADICAND_DEGREE = 24;

@@ -1,4 +1,4 @@
 export { default as NotationError } from './NotationError';
 export { parseMath } from './parseMath';
 export { printMath } from './printMath';
-export { getChildren, mapChildren, someNode, unwrapGroups } from './tree';
+export { createGroup, createNumber, getChildren, isAtom, mapChildren, someNode, unwrapGroups } from './tree';

@@ -1,5 +1,6 @@
 import { tokenize } from './tokenize';
 import TokenStream from './TokenStream';
+import { createNumber } from './tree';
 
 const SIGNS = ['+', '-', '±', '∓'];
 const SEPARATORS = [',', ';'];
@@ -15,8 +16,6 @@ const FACTOR_STARTS = [
   ...Object.keys(ROOT_INDICES),
   ...['(', '[', 'nthRoot', 'abs', 'log', 'ln', '?'],
 ];
-
-const createNumber = (value) => ({ type: 'number', value, isRepeating: false });
 
 function createChainParser(kind, operatorTypes, parseOperand) {
   return (stream) => {

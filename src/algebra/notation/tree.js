@@ -49,3 +49,9 @@ export function someNode(node, predicate) {
 export function unwrapGroups(node) {
   return node.type === 'group' ? unwrapGroups(node.body) : node;
 }
+
+export const createNumber = (value) => ({ type: 'number', value: String(value), isRepeating: false });
+export const createGroup = (body) => ({ type: 'group', bracket: '(', body });
+
+/** Whether node is a single number, letter or constant. */
+export const isAtom = (node) => ['number', 'symbol', 'constant'].includes(node.type);

@@ -1,6 +1,6 @@
 import { toRational } from '../exact/toExactValue';
-import { createNumber, getLogarithmBase, getRootIndex, hasVariable, isDecimal } from '../nodes';
-import { printMath } from '../notation';
+import { getLogarithmBase, getRootIndex, hasVariable, isDecimal } from '../nodes';
+import { createNumber, printMath } from '../notation';
 import {
   abs,
   add,

@@ -4,8 +4,8 @@ import { createComplex } from './mathjs';
 // failures below. Two estimates agree when their error ranges overlap, so no fixed tolerance hides a small difference.
 
 export const UNDEFINED = { failure: 'undefined' };
-export const UNDEFINED_LOGARITHM = { failure: 'undefinedLogarithm' };
-export const OUT_OF_RANGE = { failure: 'outOfRange' };
+const UNDEFINED_LOGARITHM = { failure: 'undefinedLogarithm' };
+const OUT_OF_RANGE = { failure: 'outOfRange' };
 
 const RELATIVE_ERROR = 8 * Number.EPSILON;
 const MIN_MAGNITUDE = 1e-290;

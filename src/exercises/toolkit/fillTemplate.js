@@ -1,11 +1,9 @@
-import { mapChildren, parseMath } from '../../algebra/notation';
+import { createGroup, createNumber, mapChildren, parseMath } from '../../algebra/notation';
 import { isFraction } from './numbers';
 
 const SIGNIFICANT_DIGIT_COUNT = 15;
 const COMPOUND_TYPES = ['sum', 'product', 'fraction', 'chain', 'list'];
 
-const createNumber = (value) => ({ type: 'number', value: String(value), isRepeating: false });
-const createGroup = (body) => ({ type: 'group', bracket: '(', body });
 const groupIf = (condition, node) => (condition ? createGroup(node) : node);
 const groupCompound = (node) => groupIf(COMPOUND_TYPES.includes(node.type), node);
 const groupOperand = (node) => groupIf(node.type === 'power', groupCompound(node));

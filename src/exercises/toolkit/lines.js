@@ -35,3 +35,10 @@ export function getStandardForm([x, y], slope) {
 export function createLineCurve(points, options = {}) {
   return { shape: 'line', points, ...options };
 }
+
+export const formatLine = ({ slope, intercept }) => formatSlopeIntercept(slope, intercept);
+
+/** Returns the y-intercept of a line and its next point on the grid. */
+export const getLinePoints = ({ slope, intercept }) => [[0, intercept], moveAlongLine([0, intercept], slope)];
+
+export const getOtherAxis = (axis) => (axis === 'x' ? 'y' : 'x');

@@ -1,16 +1,12 @@
-import { mapChildren, parseMath, someNode, unwrapGroups } from '../../algebra/notation';
+import { createGroup, isAtom, mapChildren, parseMath, someNode, unwrapGroups } from '../../algebra/notation';
 
 /** Symbols that a sentence may quote on their own, as in "`<` becomes `>`". */
 export const STANDALONE_SYMBOLS = '+ - ± * ÷ ∘ = ≠ < <= > >= ≈ U ∩ ( ) [ ] { } | ! log ln'.split(' ');
 
-const createGroup = (body) => ({ type: 'group', bracket: '(', body });
 const isStackedFraction = (node) => node.type === 'fraction' && node.operator === '/' && !node.isSlashed;
 const isNegativeFraction = (node) =>
   node.type === 'sum' && node.terms.length === 1 && isStackedFraction(node.terms[0].node);
 const isFractionGroup = (node) => node.type === 'group' && isStackedFraction(node.body);
-
-/** Whether node is a single number, letter or constant. */
-export const isAtom = (node) => ['number', 'symbol', 'constant'].includes(node.type);
 
 function startsWithDigit(node) {
   if (node.type === 'power') return startsWithDigit(node.base);

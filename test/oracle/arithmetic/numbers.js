@@ -40,7 +40,7 @@ export function toInteger({ re, im, error }) {
 }
 
 /** Returns the first continued-fraction convergent within tolerance of value, or null. */
-export function findFraction(value, tolerance, maxDenominator) {
+function findFraction(value, tolerance, maxDenominator) {
   let previous = { numerator: 1, denominator: 0 };
   let current = { numerator: floor(value), denominator: 1 };
   let remainder = value - floor(value);

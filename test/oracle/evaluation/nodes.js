@@ -14,7 +14,7 @@ export function memoizeByObject(compute) {
   };
 }
 
-export function memoizeByText(compute) {
+function memoizeByText(compute) {
   const cache = new Map();
   return (text) => {
     if (cache.size >= MAX_CACHE_SIZE) cache.clear();

@@ -8,6 +8,7 @@ import {
   formatDifference,
   formatMath,
   formatOperand,
+  getOtherAxis,
   isInteger,
   isPerfectSquare,
 } from '../../toolkit';
@@ -18,7 +19,6 @@ import {
   formatPair,
   formatShiftedSquares,
   formatSubstitutedSquares,
-  getOtherAxis,
   getSharedMistakeName,
   getSharedStepName,
   isOrigin,

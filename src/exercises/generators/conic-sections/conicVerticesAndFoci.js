@@ -5,6 +5,7 @@ import {
   formatMath,
   formatRadical,
   formatSolutionSet,
+  getOtherAxis,
   isPerfectSquare,
   makeNoMistake,
 } from '../../toolkit';
@@ -24,7 +25,6 @@ import {
   drawPoint,
   formatPair,
   formatShiftedSquares,
-  getOtherAxis,
   getSharedMistakeName,
   isOrigin,
   negatePoint,

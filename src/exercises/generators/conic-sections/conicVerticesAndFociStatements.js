@@ -1,6 +1,6 @@
-import { formatMath, formatRadical } from '../../toolkit';
+import { formatMath, formatRadical, getOtherAxis } from '../../toolkit';
 import { createFromSemiAxes, drawDescendingPair, formatStandardForm } from './centralConics';
-import { drawAxis, drawPoint, formatPair, getOtherAxis, movePoint, ORIGIN } from './coordinates';
+import { drawAxis, drawPoint, formatPair, movePoint, ORIGIN } from './coordinates';
 
 /** Draws a conic with a > b, or with a < b when isBLarger. */
 function drawConic(random, shape, { center = ORIGIN, axis = drawAxis(random), isBLarger = false } = {}) {

@@ -8,7 +8,6 @@ export const getSharedStepName = (name) => `conic-sections:shared.steps.${name}`
 export const getSharedMistakeName = (name) => `conic-sections:shared.mistakes.${name}`;
 
 export const drawAxis = (random) => random.drawMember(['x', 'y']);
-export const getOtherAxis = (axis) => (axis === 'x' ? 'y' : 'x');
 export const isOrigin = ([x, y]) => x === 0 && y === 0;
 export const negatePoint = ([x, y]) => [-x, -y];
 export const swapCoordinates = ([x, y]) => [y, x];

@@ -11,13 +11,13 @@ import {
   formatMath,
   formatOperand,
   formatValue,
+  getOtherAxis,
 } from '../../toolkit';
 import {
   drawAxis,
   drawPoint,
   findMidpoint,
   formatPair,
-  getOtherAxis,
   getSharedMistakeName,
   isOrigin,
   negatePoint,

@@ -1,4 +1,4 @@
-import { createFactStep, createMessage, createPrompt, formatGridPoints } from '../../toolkit';
+import { createFactStep, createMessage, createPrompt, formatGridPoints, getOtherAxis } from '../../toolkit';
 import { createFromFocalDistance, createFromSemiAxes, drawDescendingPair } from './centralConics';
 import {
   createGeneralFormProblem,
@@ -6,7 +6,7 @@ import {
   writeFromFocalDistance,
   writeStandardForm,
 } from './centralConicSteps';
-import { drawAxis, drawPoint, findMidpoint, formatPair, getOtherAxis, getSymmetricPoints, ORIGIN } from './coordinates';
+import { drawAxis, drawPoint, findMidpoint, formatPair, getSymmetricPoints, ORIGIN } from './coordinates';
 import statements from './ellipsesStatements';
 import { createCentralConicGraph } from './figures';
 

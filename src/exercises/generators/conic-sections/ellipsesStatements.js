@@ -1,6 +1,6 @@
-import { formatMath } from '../../toolkit';
+import { formatMath, getOtherAxis } from '../../toolkit';
 import { createFromSemiAxes, drawDescendingPair, formatClearedForm, formatStandardForm } from './centralConics';
-import { drawAxis, drawPoint, formatPair, getOtherAxis, negatePoint, ORIGIN } from './coordinates';
+import { drawAxis, drawPoint, formatPair, negatePoint, ORIGIN } from './coordinates';
 
 function drawEllipse(random, { center = ORIGIN, axis = drawAxis(random) } = {}) {
   const [a, b] = drawDescendingPair(random, 2, 7);

@@ -1,5 +1,5 @@
-import { createGridGraph, formatMath, markGridPoints } from '../../toolkit';
-import { getOtherAxis, getSymmetricPoints, movePoint, orderByAxis, translatePoint } from './coordinates';
+import { createGridGraph, formatMath, getOtherAxis, markGridPoints } from '../../toolkit';
+import { getSymmetricPoints, movePoint, orderByAxis, translatePoint } from './coordinates';
 
 const MIN_HALF_SPAN = 4;
 

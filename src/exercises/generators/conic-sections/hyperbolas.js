@@ -1,4 +1,12 @@
-import { createFactStep, createFraction, createMessage, createPrompt, formatMath, formatValue } from '../../toolkit';
+import {
+  createFactStep,
+  createFraction,
+  createMessage,
+  createPrompt,
+  formatMath,
+  formatValue,
+  getOtherAxis,
+} from '../../toolkit';
 import {
   clearDenominators,
   createFromFocalDistance,
@@ -18,7 +26,6 @@ import {
   drawPoint,
   findMidpoint,
   formatPair,
-  getOtherAxis,
   getSymmetricPoints,
   movePoint,
   orderByAxis,

@@ -1,5 +1,5 @@
-import { createFraction, formatMath } from '../../toolkit';
-import { getOtherAxis, orderByAxis } from './coordinates';
+import { createFraction, formatMath, getOtherAxis } from '../../toolkit';
+import { orderByAxis } from './coordinates';
 
 /** Returns the parabola that opens along axis. p is the signed distance from vertex to the focus; 4p is an integer. */
 export function createParabola(vertex, axis, p) {

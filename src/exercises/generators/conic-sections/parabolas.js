@@ -12,6 +12,7 @@ import {
   formatOperand,
   formatSolutionSet,
   formatValue,
+  getOtherAxis,
   isInteger,
 } from '../../toolkit';
 import {
@@ -19,7 +20,6 @@ import {
   drawPoint,
   formatGeneralEquation,
   formatPair,
-  getOtherAxis,
   isOrigin,
   orderByAxis,
   ORIGIN,

@@ -1,10 +1,9 @@
-import { createFraction, formatMath, formatOperand } from '../../toolkit';
+import { createFraction, formatMath, formatOperand, getOtherAxis } from '../../toolkit';
 import {
   drawAxis,
   drawPoint,
   formatPair,
   formatSubstitutedSquares,
-  getOtherAxis,
   movePoint,
   orderByAxis,
   ORIGIN,

@@ -15,6 +15,7 @@ import {
   formatSolutionSet,
   formatStandardForm,
   getLcm,
+  getOtherAxis,
   markGridPoints,
   moveAlongLine,
 } from '../../toolkit';
@@ -26,7 +27,6 @@ const ASIDE = { isAside: true };
 const DIRECTIONS = { x: ['left', 'right'], y: ['down', 'up'] };
 const MAX_ANSWER_MAGNITUDE = 60;
 
-const getOtherAxis = (axis) => (axis === 'x' ? 'y' : 'x');
 const getAxisPoint = (axis, value) => (axis === 'x' ? [value, 0] : [0, value]);
 const isPlausible = (value) => Math.abs(Number(value)) <= MAX_ANSWER_MAGNITUDE;
 

@@ -8,6 +8,7 @@ import {
   createPrompt,
   drawFractionalSlope,
   formatDifference,
+  formatGridPoints,
   formatMath,
   formatOperand,
   formatPoint,
@@ -20,8 +21,6 @@ import { arrangeSlopeFormula, computeSlope, formatSlopeFormula } from './slopeFo
 
 const HORIZONTAL_LINE_PROBABILITY = 0.15;
 const MAX_ANSWER_MAGNITUDE = 40;
-
-const formatPoints = (points) => points.map((point) => formatPoint(...point)).join(', ');
 
 /** run is positive. */
 function createGraphProblem(first, run, rise) {
@@ -91,7 +90,7 @@ function createPointsProblem(first, second) {
     ];
     return { steps, answer };
   }
-  return { prompt: createPrompt('fromPoints', formatPoints([first, second])), answerPrefix: 'm', solve };
+  return { prompt: createPrompt('fromPoints', formatGridPoints([first, second])), answerPrefix: 'm', solve };
 }
 
 /** The points are (x1, k) and (x2, factor * k). */
@@ -124,7 +123,7 @@ function createCoordinateProblem({ x1, x2, factor, k }) {
     };
   }
 
-  const points = formatPoints([
+  const points = formatGridPoints([
     [x1, 'k'],
     [x2, secondY],
   ]);

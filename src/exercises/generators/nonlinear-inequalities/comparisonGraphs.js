@@ -18,7 +18,7 @@ const MAX_EXTREMUM_HEIGHT = 5;
 
 export const getLineHeight = ({ slope, intercept }, x) => Number(slope) * x + intercept;
 
-export function getCurveHeight(comparison, x) {
+function getCurveHeight(comparison, x) {
   const product = comparison.roots.reduce((value, root) => value * (x - root), Number(comparison.scale));
   return product + getLineHeight(comparison, x);
 }
@@ -30,8 +30,7 @@ export function formatCurve(comparison) {
   return formatSum([formatProduct([comparison.scale, ...factors]), formatLine(comparison)]);
 }
 
-export const getCommonPoints = (comparison) =>
-  [...new Set(comparison.roots)].map((x) => [x, getLineHeight(comparison, x)]);
+const getCommonPoints = (comparison) => [...new Set(comparison.roots)].map((x) => [x, getLineHeight(comparison, x)]);
 
 /** Returns the vertex of a comparison with two roots. */
 export function getVertex(comparison) {

@@ -6,11 +6,11 @@ import {
   formatMath,
   formatPoint,
   formatSlopeIntercept,
+  getLinePoints,
   holdsRelation,
   isLessThan,
   isStrict,
   markGridPoints,
-  moveAlongLine,
 } from '../../toolkit';
 
 // A half-plane is { slope, intercept, symbol }, for y symbol slope * x + intercept, with a Fraction and an integer.
@@ -23,7 +23,6 @@ export const getEdgeHeight = ({ slope, intercept }, x) => slope.mul(x).add(inter
 export const containsPoint = (halfPlane, [x, y]) => holdsRelation(y, halfPlane.symbol, getEdgeHeight(halfPlane, x));
 export const isOnEdge = (halfPlane, [x, y]) => getEdgeHeight(halfPlane, x).equals(y);
 
-export const formatEdge = ({ slope, intercept }) => formatSlopeIntercept(slope, intercept);
 export const formatHalfPlane = ({ slope, intercept, symbol }) => formatSlopeIntercept(slope, intercept, symbol);
 
 /** Formats halfPlane with a point in place of its variables. */
@@ -40,10 +39,8 @@ export function formatStatements(statements) {
   return statements.length === 1 ? statements[0] : `system(${statements.join(', ')})`;
 }
 
-export const getEdgePoints = ({ slope, intercept }) => [[0, intercept], moveAlongLine([0, intercept], slope)];
-
 function describeHalfPlane(halfPlane) {
-  const [first, second] = getEdgePoints(halfPlane).map((point) => formatPoint(...point));
+  const [first, second] = getLinePoints(halfPlane).map((point) => formatPoint(...point));
   const side = isLessThan(halfPlane.symbol) ? 'below' : 'above';
   return createMessage(`figures.${side}${isStrict(halfPlane.symbol) ? 'Dashed' : 'Solid'}`, { first, second });
 }
@@ -59,7 +56,7 @@ export function createRegionGraph(halfPlanes, markedPoints) {
   const graph = createGridGraph({
     description: createMessage(second ? 'figures.region' : 'figures.halfPlane', { first, second }),
     curves: halfPlanes.map((halfPlane) =>
-      createLineCurve(getEdgePoints(halfPlane), { isDashed: isStrict(halfPlane.symbol) }),
+      createLineCurve(getLinePoints(halfPlane), { isDashed: isStrict(halfPlane.symbol) }),
     ),
     points: markedPoints,
   });
@@ -69,6 +66,6 @@ export function createRegionGraph(halfPlanes, markedPoints) {
 /** Marks the points that fix each edge. They are open on a dashed edge, which is not part of the region. */
 export function markEdgePoints(halfPlanes) {
   return halfPlanes.flatMap((halfPlane) =>
-    markGridPoints(getEdgePoints(halfPlane), { isOpen: isStrict(halfPlane.symbol) }),
+    markGridPoints(getLinePoints(halfPlane), { isOpen: isStrict(halfPlane.symbol) }),
   );
 }

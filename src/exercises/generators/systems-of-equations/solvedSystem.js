@@ -33,7 +33,7 @@ export function formatSubstitutedEquation([a, b, c], [x, y]) {
 }
 
 /** Like concludeSystem, but returns null for a mistake whose values no learner would accept as an answer. */
-export function concludePlausibly(result, makesMistake) {
+function concludePlausibly(result, makesMistake) {
   const isPlausible = (value) =>
     getDenominator(value) <= MAX_DENOMINATOR && Math.abs(getNumerator(value)) <= MAX_NUMERATOR;
   return result && (result.values ?? []).every(isPlausible) ? concludeSystem(result, makesMistake) : null;

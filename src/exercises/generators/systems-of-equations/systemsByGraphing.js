@@ -7,12 +7,13 @@ import {
   createLineCurve,
   createMessage,
   createPrompt,
+  formatLine,
   formatMath,
   formatPoint,
-  formatSlopeIntercept,
   formatSolutionSet,
   formatStandardForm,
   getDenominator,
+  getLinePoints,
   isInteger,
   markGridPoints,
   moveAlongLine,
@@ -35,8 +36,6 @@ const FRACTIONAL_SLOPES = [
 ].flatMap(([rise, run]) => [createFraction(rise, run), createFraction(-rise, run)]);
 
 const isWithin = (limit, point) => point.every((value) => isInteger(value) && Math.abs(Number(value)) <= limit);
-const formatLine = ({ slope, intercept }) => formatSlopeIntercept(slope, intercept);
-const getLinePoints = ({ slope, intercept }) => [[0, intercept], moveAlongLine([0, intercept], slope)];
 const createLineThrough = ([x, y], slope) => ({ slope, intercept: Number(slope.mul(-x).add(y)) });
 const isDrawable = (line) => getLinePoints(line).every((point) => isWithin(MAX_GRID_COORDINATE, point));
 

@@ -4,9 +4,11 @@ import {
   createFraction,
   createPrompt,
   drawFractionalSlope,
+  formatLine,
   formatMath,
   formatPoint,
   formatStandardForm,
+  getLinePoints,
   INEQUALITY_SYMBOLS,
   isLessThan,
   isStrict,
@@ -18,13 +20,11 @@ import {
 import {
   containsPoint,
   createRegionGraph,
-  formatEdge,
   formatEvaluatedTest,
   formatHalfPlane,
   formatPointTest,
   formatStatements,
   getEdgeHeight,
-  getEdgePoints,
   GRID_POINTS,
   isOnEdge,
   markEdgePoints,
@@ -43,7 +43,7 @@ function findTestPoint(halfPlanes) {
 /** Returns the strict symbol that results from testing point against edge, the half-plane at index as it was read. */
 function compareWithEdge({ edge, index, point: [x, y] }, makesMistake) {
   const symbol = getEdgeHeight(edge, x).gt(y) ? '<' : '>';
-  const values = { edge: formatEdge(edge) };
+  const values = { edge: formatLine(edge) };
   const flipsSide =
     index === 0
       ? makesMistake('flipSide', { ...values, context: isLessThan(symbol) ? 'below' : 'above' })
@@ -73,7 +73,7 @@ function readRegion(halfPlanes, point, makesMistake) {
   const testMath = formatStatements(tests.map((test) => formatPointTest(test, point)));
   const figure = createRegionGraph(halfPlanes, markGridPoints([point], { style: 'secondary' }));
   const steps = [
-    createFactStep(isSystem ? 'readBoundaries' : 'readBoundary', formatStatements(edges.map(formatEdge))),
+    createFactStep(isSystem ? 'readBoundaries' : 'readBoundary', formatStatements(edges.map(formatLine))),
     createFactStep(isSystem ? 'testPointTwice' : 'testPoint', testMath, { point: formatPoint(...point) }, { figure }),
     createEquivalentStep('writeInequality', formatStatements(results.map(formatHalfPlane))),
   ];
@@ -99,7 +99,7 @@ function createGraphProblem(halfPlanes, form) {
   const point = findTestPoint(halfPlanes);
   // A mark where a solid edge meets a dashed one would have to be both filled and open.
   const isCorner = (edgePoint) => halfPlanes.filter((halfPlane) => isOnEdge(halfPlane, edgePoint)).length > 1;
-  if (!point || halfPlanes.flatMap(getEdgePoints).some(isCorner)) return null;
+  if (!point || halfPlanes.flatMap(getLinePoints).some(isCorner)) return null;
 
   function solve(makesMistake) {
     const reading = readRegion(halfPlanes, point, makesMistake);
@@ -164,7 +164,7 @@ export default {
       const symbol = random.drawMember(isTrue ? ['<', '>'] : ['<=', '>=']);
       const halfPlane = { ...drawHalfPlane(random, random.drawSigned(1, 5), 9), symbol };
       const inequality = formatHalfPlane(halfPlane);
-      return { values: { inequality }, claim: `${inequality} and ${formatEdge(halfPlane)} <=> 0 = 1` };
+      return { values: { inequality }, claim: `${inequality} and ${formatLine(halfPlane)} <=> 0 = 1` };
     },
     shadedSide(random, isTrue) {
       const halfPlane = { ...drawHalfPlane(random, random.drawInteger(1, 5), 9), symbol: isTrue ? '>' : '<' };
