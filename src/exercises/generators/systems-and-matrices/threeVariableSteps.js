@@ -49,6 +49,7 @@ function combineRows({ equations, rows, index }, makesMistake) {
   const sentenceValues = { combination, variable: VARIABLES[index], first: rows[0] + 1, second: rows[1] + 1 };
   return {
     equation: result,
+    combination,
     step: createFactStep('combineEquations', `${leftWork} = ${rightWork}`, sentenceValues, { isAside: true }),
   };
 }
@@ -64,7 +65,9 @@ export function eliminateVariable({ equations, index, pivotRow }, makesMistake) 
   });
   const removeIndex = (members) => members.filter((_, column) => column !== index);
   const system = { equations: results.map(({ equation }) => removeIndex(equation)), variables: removeIndex(VARIABLES) };
-  const values = { variable: VARIABLES[index], context: results.every(({ step }) => step) ? undefined : 'single' };
+  const [combination, secondCombination] = results.map((result) => result.combination).filter(Boolean);
+  const context = secondCombination ? undefined : 'single';
+  const values = { variable: VARIABLES[index], combination, secondCombination, context };
   const systemStep = createImpliedStep('writeReducedSystem', formatSystem(system.equations, system.variables), values);
   return { steps: [results.map(({ step }) => step), systemStep], system };
 }
@@ -95,13 +98,19 @@ export function substituteKnownValues({ equation, index, knownValues }, makesMis
   const evaluation = formatMath`${formatLinear(definition)} => ${unknown} = ${correct.value}`;
   const keepsSign = makesMistake(isLast ? 'keepLastConstantSign' : 'keepConstantSign', { evaluation });
   const linear = solveLinear(definition, (name) => keepsSign && name === 'linear:mistakes.keepConstantSign');
+  // A card can show the division directly after the substitution, so its sentence also accounts for the constant.
+  const divisionValues = { unknown, coefficient: equation[index] };
+  const [constantStep, divisionStep] = linear.steps;
+  const linearSteps = divisionStep
+    ? [constantStep, createEquivalentStep('divideByCoefficient', divisionStep.math, divisionValues)]
+    : linear.steps;
   return {
     substitution: createPremiseStep('substitute', `${formatSum(terms)} = ${equation[3]}`, {
       unknown,
       equation: formatEquation(equation),
       count: knownIndices.length,
     }),
-    steps: [createEquivalentStep('evaluateKnownTerms', formatLinear(definition)), ...linear.steps],
+    steps: [createEquivalentStep('evaluateKnownTerms', formatLinear(definition)), ...linearSteps],
     value: linear.value,
   };
 }
