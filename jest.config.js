@@ -34,6 +34,8 @@ function createPlatformProject(platform, directories) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which doubles the time on two cores.
+  maxWorkers: '100%',
   projects: [
     unitProject,
     createPlatformProject('ios', IOS_DIRECTORIES),
