@@ -172,8 +172,11 @@ export default {
     },
     inverseDomain(random, isTrue) {
       const [h, k] = random.drawDistinct(2, 1, 9);
-      const values = { domain: `[${h}, inf)`, claimed: `[${isTrue ? k : h}, inf)`, range: `[${k}, inf)` };
-      return { math: `f(x) = ${formatVertexForm(h, k, 'x')}`, values, claim: [] };
+      const claimedStart = isTrue ? k : h;
+      const math = `f(x) = ${formatVertexForm(h, k, 'x')}`;
+      const values = { domain: `[${h}, inf)`, claimed: `[${claimedStart}, inf)`, range: `[${k}, inf)` };
+      // f increases on its domain, so its range starts at f(h).
+      return { math, values, claim: [math, `f(${h}) = ${claimedStart}`] };
     },
     factorOutput(random, isTrue) {
       const [coefficient, constant] = random.drawDistinct(2, 2, 9);

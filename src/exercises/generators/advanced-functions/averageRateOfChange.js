@@ -105,14 +105,14 @@ function createQuadraticQuotientProblem([a, b, c]) {
       const answer = formatMath`${numerator}/h`;
       const lastSteps = [
         createFactStep('subtractFunction', `f(x + h) - f(x) = ${numerator}`),
-        createPremiseStep('divideByStep', answer),
+        createPremiseStep('divideByIncrement', answer),
       ];
-      return { steps: [steps, lastSteps], answer };
+      return { steps: [steps, lastSteps], answer, isDistractor: false };
     }
     const cofactor = makesMistake('loseLastTerm', { term: formatMath`${b}h`, coefficient: b })
       ? formatMath`${mixed}x + ${square}h`
       : formatMath`${mixed}x + ${square}h + ${b}`;
-    const answer = makesMistake('dropStep') ? formatMath`${mixed}x + ${b}` : cofactor;
+    const answer = makesMistake('dropIncrement') ? formatMath`${mixed}x + ${b}` : cofactor;
     const lastSteps = [
       createFactStep('subtractFunction', `f(x + h) - f(x) = ${difference}`),
       createPremiseStep('factorNumerator', `(h(${cofactor}))/h`),
@@ -131,9 +131,9 @@ function createRationalQuotientProblem(constant, shift) {
   const product = `(${shiftedDenominator})(${denominator})`;
   const formatOverProduct = (numerator) => `(${numerator})/(h${product})`;
 
-  function cancelStep(coefficient, makesMistake) {
-    if (makesMistake('keepStep')) return formatMath`${coefficient}h/${product}`;
-    return makesMistake('dropStep') ? `${coefficient}/(${denominator})^2` : `${coefficient}/(${product})`;
+  function cancelIncrement(coefficient, makesMistake) {
+    if (makesMistake('keepIncrement')) return formatMath`${coefficient}h/${product}`;
+    return makesMistake('dropIncrement') ? `${coefficient}/(${denominator})^2` : `${coefficient}/(${product})`;
   }
 
   function solve(makesMistake) {
@@ -142,7 +142,7 @@ function createRationalQuotientProblem(constant, shift) {
     const [first, second] = swapsFactors ? [shiftedDenominator, denominator] : [denominator, shiftedDenominator];
     const magnitude = makesMistake('distributePartly', { coefficient: constant }) ? 1 : constant;
     const coefficient = swapsFactors ? magnitude : -magnitude;
-    const answer = cancelStep(coefficient, makesMistake);
+    const answer = cancelIncrement(coefficient, makesMistake);
     const steps = [
       createEqualStep('substituteBoth', `(${constant}/(${shiftedDenominator}) - ${formula})/h`),
       createEqualStep('combineFractions', formatOverProduct(`${constant}(${first}) - ${constant}(${second})`)),
@@ -209,5 +209,5 @@ export default {
     },
   },
 
-  concepts: ['secant', 'zeroRate', 'units', 'meaningOfStep', 'constantRate'],
+  concepts: ['secant', 'zeroRate', 'units', 'meaningOfIncrement', 'constantRate'],
 };

@@ -177,7 +177,9 @@ export default {
     },
     compareOutputs(random, isTrue) {
       const [first, second] = sortAscending(random.drawDistinct(2, 1, 9));
-      return { values: { first, second, comparison: `f(${first}) ${isTrue ? '>' : '<'} f(${second})` }, claim: [] };
+      const comparison = `f(${first}) ${isTrue ? '>' : '<'} f(${second})`;
+      // All decreasing functions order their outputs alike, so the claim tests one of them.
+      return { values: { first, second, comparison }, claim: ['f(x) = 10 - x', comparison] };
     },
   },
 

@@ -32,16 +32,17 @@ import statements from './piecewiseFunctionsStatements';
 const MAX_COORDINATE = 6;
 
 const createValueSolution = (steps, value) => ({ steps, answer: formatValue(value) });
+const createSubstitutionStep = (input, expression) => createFactStep('substitute', `f(${input}) = ${expression}`);
+const createNestingStep = (input, expression) => createFactStep('nestOutput', `f(f(${input})) = ${expression}`);
 
 /** Tests input against the condition of testedPiece, and then evaluates rule there. */
 function evaluatePiece({ testedPiece, rule, input }, makesMistake) {
   const { lines, result } = evaluateRule(rule, [input], makesMistake);
+  const stages = ['square', 'multiply', 'combine'].filter((stage) => lines[stage] !== lines.substitute);
   const steps = [
     createFactStep('testCondition', formatCondition(testedPiece, input)),
-    createEqualStep('substitute', lines.substitute),
-    ['square', 'multiply', 'combine'].map((stage) =>
-      createEqualStep(`substitution:steps.${stage}`, lines[stage], { context: 'number' }),
-    ),
+    createSubstitutionStep(input, lines.substitute),
+    stages.map((stage) => createEqualStep(`substitution:steps.${stage}`, lines[stage], { context: 'number' })),
   ];
   return createValueSolution(steps, result[0]);
 }
@@ -55,7 +56,7 @@ function createEvaluationProblem(pieces, input) {
     const [first, second] = evaluations.map(({ result }) => result[0]);
     const steps = [
       createFactStep('testCondition', formatCondition(piece, input)),
-      createEqualStep('substitute', evaluations.map(({ lines }) => `(${lines.substitute})`).join(' + ')),
+      createSubstitutionStep(input, evaluations.map(({ lines }) => `(${lines.substitute})`).join(' + ')),
       createEqualStep('substitution:steps.combine', formatValue(first + second), { context: 'number' }),
     ];
     return createValueSolution(steps, first + second);
@@ -114,6 +115,8 @@ function drawGraphProblem(random) {
   const pieces = createPieces(rules, boundary, random.drawBoolean());
   const figure = createJumpGraph(pieces, [...heights, boundary - 2, boundary + 2]);
   if (!figure || Math.abs(heights[0] - heights[1]) < 2) return null;
+  // Reading the open dot must not lead to the correct answer.
+  if (evaluatePieces(pieces, heights[0]) === evaluatePieces(pieces, heights[1])) return null;
 
   function solve(makesMistake) {
     const [closedPiece, openPiece] = selectPieces(pieces, boundary);
@@ -126,7 +129,7 @@ function drawGraphProblem(random) {
       const product = `${inner} * ${formatOperand(inner)}`;
       const steps = [
         innerStep,
-        createEqualStep('nestOutput', product),
+        createNestingStep(boundary, product),
         createEqualStep('readOuter', formatValue(inner ** 2)),
       ];
       return createValueSolution(steps, inner ** 2);
@@ -134,7 +137,7 @@ function drawGraphProblem(random) {
     const outer = makesMistake('stopAtInner', { inner }) ? inner : evaluatePieces(pieces, inner);
     const steps = [
       innerStep,
-      createEqualStep('nestOutput', `f(${inner})`),
+      createNestingStep(boundary, `f(${inner})`),
       createEqualStep('readOuter', formatValue(outer)),
     ];
     return createValueSolution(steps, outer);
@@ -159,7 +162,7 @@ function createNestedProblem(pieces, input) {
     const reusesPiece = makesMistake('reusePiece', { inner, condition: formatCondition(secondPiece) });
     const { rule } = reusesPiece ? firstPiece : secondPiece;
     const { steps, answer } = evaluatePiece({ testedPiece: secondPiece, rule, input: inner }, makesMistake);
-    return { steps: [innerStep, createEqualStep('nestOutput', `f(${inner})`), steps], answer };
+    return { steps: [innerStep, createNestingStep(input, `f(${inner})`), steps], answer };
   }
 
   return { prompt: createPrompt('findValue', formatPiecewise(pieces), { expression: `f(f(${input}))` }), solve };

@@ -62,8 +62,10 @@ function chooseRatio(numerator, denominator, makesMistake) {
   if (numerator[0] < 0 && makesMistake('useFirstWritten', { coefficient: numerator[0] }))
     return [getConstant(numerator), denominator[0]];
   if (makesMistake('useConstants')) return [numerator, denominator].map(getConstant);
-  if (makesMistake('divideDegrees')) return degrees;
-  if (degrees[0] < degrees[1]) return makesMistake('ignoreDegrees') ? leadingCoefficients : null;
+  if (degrees[0] < degrees[1]) {
+    if (makesMistake('divideDegrees')) return degrees;
+    return makesMistake('ignoreDegrees') ? leadingCoefficients : null;
+  }
   if (makesMistake('invertRatio')) return leadingCoefficients.reverse();
   return makesMistake('useZeroForEqual') ? null : leadingCoefficients;
 }
@@ -138,9 +140,11 @@ function createSlantProblem(quotient, remainder, pole) {
 }
 
 function drawLinearQuotientProblem(random) {
-  const [scale, constant] = [random.drawInteger(2, 4), random.drawInteger(1, 9)];
-  const numerator = [random.drawSigned(2, 12), constant];
-  if (getGcd(numerator[0], scale) === 1 || getGcd(...numerator, scale) > 1) return null;
+  const scale = random.drawInteger(2, 4);
+  // The ratio of the leading coefficients reduces, but the whole fraction does not.
+  const magnitudes = [2, 3, 4, 6, 8, 9, 10, 12].filter((value) => value !== scale && getGcd(value, scale) > 1);
+  const constants = [1, 2, 3, 4, 5, 7, 8, 9].filter((value) => getGcd(value, scale) === 1);
+  const numerator = [random.drawSign() * random.drawMember(magnitudes), random.drawMember(constants)];
   return createHorizontalProblem(numerator, [random.drawSigned(1, 4)], scale);
 }
 

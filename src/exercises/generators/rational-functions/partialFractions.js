@@ -80,7 +80,7 @@ function createDistinctProblem([A, B], roots, isExpanded) {
           denominator: formatFactored(roots),
         },
       ),
-      createPremiseStep('substituteRoots', formatEquations(substitutions), { first: roots[0], second: roots[1] }),
+      createPremiseStep('substituteRoots', formatEquations(substitutions), { first: cases[0].x, second: cases[1].x }),
       createEquivalentStep('simplifyEquations', formatEquations(equations)),
     ];
     const constants = cases.map(({ value }, index) => createFraction(value, skipsDivision ? 1 : coefficients[index]));
@@ -151,6 +151,11 @@ function createQuadraticProblem([A, B, C], shift) {
   return { prompt: createDecompositionPrompt(numerator, `(x^3 + ${shift}x)`, decomposition, 3), solve };
 }
 
+/** Claims that fraction equals form, with the letters of form replaced by the correct decomposition's constants. */
+function createFormClaim(fraction, form, constants) {
+  return `${fraction} = ${form.replace(/[ABC]/g, (name) => `(${formatValue(constants[name])})`)}`;
+}
+
 const drawConstants = (random, count) => random.drawDistinct(count, -5, 6, [0]);
 const drawRoots = (random) => random.drawDistinct(2, -4, 4, [0]);
 
@@ -176,14 +181,19 @@ export default {
       };
     },
     repeatedFactor(random, isTrue) {
-      const factor = formatRootFactor(random.drawSigned(1, 9));
-      const values = { form: `A/(${factor}) + B/(${factor})${isTrue ? '^2' : ''}`, factor };
-      return { math: `x/(${factor})^2`, values, claim: [] };
+      const root = random.drawSigned(1, 9);
+      const factor = formatRootFactor(root);
+      const math = `x/(${factor})^2`;
+      const form = `A/(${factor}) + B/(${factor})${isTrue ? '^2' : ''}`;
+      return { math, values: { form, factor }, claim: createFormClaim(math, form, { A: 1, B: root }) };
     },
     quadraticFactor(random, isTrue) {
-      const factor = `x^2 + ${random.drawInteger(1, 9)}`;
-      const values = { form: `A/x + ${isTrue ? '(Bx + C)' : 'B'}/(${factor})`, factor };
-      return { math: `(x + ${random.drawInteger(1, 9)})/(x(${factor}))`, values, claim: [] };
+      const [shift, constant] = [random.drawInteger(1, 9), random.drawInteger(1, 9)];
+      const factor = `x^2 + ${shift}`;
+      const math = `(x + ${constant})/(x(${factor}))`;
+      const form = `A/x + ${isTrue ? '(Bx + C)' : 'B'}/(${factor})`;
+      const A = createFraction(constant, shift);
+      return { math, values: { form, factor }, claim: createFormClaim(math, form, { A, B: A.neg(), C: 1 }) };
     },
     eliminatingInput(random, isTrue) {
       const [first, root] = random.drawDistinct(2, 1, 9);

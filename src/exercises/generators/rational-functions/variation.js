@@ -46,6 +46,12 @@ function getMultiplier(factors, field) {
   }, createFraction(1));
 }
 
+function getVariationKind(factors) {
+  const hasInverse = factors.some((factor) => factor.isInverse);
+  if (factors.length === 1) return hasInverse ? 'inverse' : 'direct';
+  return hasInverse ? 'combined' : 'joint';
+}
+
 function chooseModel(factors, makesMistake) {
   const last = factors[factors.length - 1];
   const values = { variable: last.variable, context: last.isInverse ? 'inverse' : 'direct' };
@@ -62,11 +68,9 @@ function createProblem(promptName, factors, constant) {
   const last = factors[factors.length - 1];
   if (!Number.isInteger(knownOutput) || knownOutput > MAX_GIVEN_OUTPUT || Number(constant) === 1) return null;
   if (knownOutput === last.target) return null;
-  if (
-    getMultiplier(factors, 'known').equals(1) ||
-    getMultiplier(factors, 'target').equals(getMultiplier(factors, 'known'))
-  )
-    return null;
+  const [knownMultiplier, targetMultiplier] = ['known', 'target'].map((field) => getMultiplier(factors, field));
+  // The given output, k and the answer must be three different numbers.
+  if (knownMultiplier.equals(1) || targetMultiplier.equals(1) || targetMultiplier.equals(knownMultiplier)) return null;
   const formatCase = (field) => factors.map((factor) => `${factor.variable} = ${factor[field]}`).join(', ');
 
   function solve(makesMistake) {
@@ -85,7 +89,9 @@ function createProblem(promptName, factors, constant) {
     const result = makesMistake('stopAtConstant', { k }) ? k : getMultiplier(finalModel, 'target').mul(k);
     if (getNumerator(result) > MAX_NUMERATOR || getDenominator(result) > MAX_DENOMINATOR) return null;
     const steps = [
-      createPremiseStep('writeModel', `${output} = ${formatModel('k', model, 'variable')}`, { context: promptName }),
+      createPremiseStep('writeModel', `${output} = ${formatModel('k', model, 'variable')}`, {
+        context: getVariationKind(model),
+      }),
       createPremiseStep('substituteKnown', `${knownOutput} = ${formatModel('k', model, 'known')}`),
       factors.some((factor) => factor.power !== 'plain' || factor !== last) &&
         createEquivalentStep('simplify', `${knownOutput} = ${product}`),
