@@ -17,29 +17,34 @@ function hasUnverifiableLiteral(answer, expected) {
   return getLongLiterals(answer).some((literal) => !getLongLiterals(expected).includes(literal));
 }
 
-/** Returns samples { point, estimate } of expected wherever it is defined. */
-function sampleExpected(answer, expected, domainHints) {
+/** Yields samples { point, estimate } of expected wherever it is defined. A wrong answer seldom needs a second one. */
+function* sampleExpected(answer, expected, domainHints) {
   const evaluate = compileExpression(expected);
-  const sampleDomain = (domain) =>
-    createSamplePoints([answer, expected], domain)
-      .map((point) => ({ point, estimate: evaluate(point) }))
-      .filter(({ estimate }) => !estimate.failure);
-  const samples = sampleDomain(domainHints);
+  let hasSample = false;
   // n! and (-2)^n are defined only at integers.
-  return samples.length > 0 ? samples : sampleDomain('positiveInteger');
+  for (const domain of [domainHints, 'positiveInteger']) {
+    for (const point of createSamplePoints([answer, expected], domain)) {
+      const estimate = evaluate(point);
+      if (estimate.failure) continue;
+      hasSample = true;
+      yield { point, estimate };
+    }
+    if (hasSample) return;
+  }
 }
 
 function compareSamples(samples, evaluate, { areDecimalsRounded, ignoresDomain }) {
   let hasPreciseAgreement = false;
-  const hasNoConflict = samples.every(({ point, estimate }) => {
+  for (const { point, estimate } of samples) {
     const difference = subtract(evaluate(point), estimate);
-    if (difference.failure) return difference !== UNDEFINED || ignoresDomain;
+    if (difference === UNDEFINED && !ignoresDomain) return false;
+    if (difference.failure) continue;
+    if (!mayBeZero(difference)) return false;
     if (areDecimalsRounded || difference.error <= TOLERANCE * Math.max(1, estimate.value.abs())) {
       hasPreciseAgreement = true;
     }
-    return mayBeZero(difference);
-  });
-  return hasNoConflict && hasPreciseAgreement;
+  }
+  return hasPreciseAgreement;
 }
 
 /** Whether answer agrees with expected at every sample point, and does so precisely at one or more. */
@@ -52,7 +57,7 @@ export function areSamplesEqual(answer, expected, options) {
 /** Whether answer is a nonzero constant multiple of expected at every sample point. */
 export function areSamplesProportional(answer, expected, options) {
   if (hasUnverifiableLiteral(answer, expected)) return false;
-  const samples = sampleExpected(answer, expected, options.domainHints);
+  const samples = Array.from(sampleExpected(answer, expected, options.domainHints));
   const evaluate = compileExpression(answer);
   const scale = samples
     .map(({ point, estimate }) => divide(estimate, evaluate(point)))

@@ -10,9 +10,10 @@ function explainMistakes([first, second]) {
   return createMessage('mistakes:pair', { first: first.explanation, second: second.explanation });
 }
 
-/** Collects the distinct wrong answers that the mistakes of one problem lead to. */
+/** Collects the wrong answers that the mistakes of one problem lead to, and the first that can be distractors. */
 function createWrongAnswerList(problem, solution, answerFormat, random) {
   const entries = [];
+  const distractors = [];
 
   // A distractor in another form than the answer would give itself away.
   function hasRequiredForm(answer) {
@@ -26,16 +27,15 @@ function createWrongAnswerList(problem, solution, answerFormat, random) {
     const { answer, isDistractor = true } = solveWithMistakes(problem, names) ?? {};
     const knownAnswers = [solution.answer, ...entries.map((entry) => entry.answer)];
     if (!answer || knownAnswers.includes(answer)) return;
-    if (knownAnswers.some((knownAnswer) => areSameAnswer(answer, knownAnswer, answerFormat))) return;
-    entries.push({
-      answer,
-      explanation: explainMistakes(mistakes),
-      isDistractor: isDistractor && hasRequiredForm(answer),
-    });
+    // Only options must differ from each other in value. Comparing every pair would dominate the time per item.
+    const isOption = isDistractor && distractors.length < DISTRACTOR_COUNT;
+    const comparedAnswers = isOption ? knownAnswers : [solution.answer];
+    if (comparedAnswers.some((comparedAnswer) => areSameAnswer(answer, comparedAnswer, answerFormat))) return;
+    entries.push({ answer, explanation: explainMistakes(mistakes) });
+    if (isOption && hasRequiredForm(answer)) distractors.push(answer);
   }
 
-  const getDistractors = () => entries.filter((entry) => entry.isDistractor).map((entry) => entry.answer);
-  return { entries, addMistakes, getDistractors };
+  return { entries, distractors, addMistakes };
 }
 
 function getPairs(members) {
@@ -46,14 +46,13 @@ function getPairs(members) {
 export function createPracticeFields(request) {
   const { generator, answerFormat, random } = request;
   return drawProblem(request, (problem, solution) => {
-    const wrongAnswers = createWrongAnswerList(problem, solution, answerFormat, random);
+    const { entries, distractors, addMistakes } = createWrongAnswerList(problem, solution, answerFormat, random);
     // The topic's own mistakes come first, so they become the distractors and explain a wrong answer that two share.
     const mistakes = random.shuffle(solution.mistakes).sort((first, second) => first.isBorrowed - second.isBorrowed);
-    mistakes.forEach((mistake) => wrongAnswers.addMistakes([mistake]));
+    mistakes.forEach((mistake) => addMistakes([mistake]));
     for (const pair of getPairs(mistakes)) {
-      if (wrongAnswers.getDistractors().length < DISTRACTOR_COUNT) wrongAnswers.addMistakes(pair);
+      if (distractors.length < DISTRACTOR_COUNT) addMistakes(pair);
     }
-    const distractors = wrongAnswers.getDistractors().slice(0, DISTRACTOR_COUNT);
     if (distractors.length < DISTRACTOR_COUNT) return null;
 
     const options = random.shuffle([solution.answer, ...distractors]);
@@ -65,7 +64,7 @@ export function createPracticeFields(request) {
       expected: answerFormat.answerKind === 'choice' ? correctOptionIndex : solution.answer,
       options,
       correctOptionIndex,
-      mistakes: wrongAnswers.entries.map(({ answer, explanation }) => ({ answer, explanation })),
+      mistakes: entries,
     };
   });
 }
