@@ -3,6 +3,8 @@ const IOS_DIRECTORIES = [...BOTH_PLATFORM_DIRECTORIES, 'components', 'context', 
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  // A global lookup inside Jest's sandbox is slow, and the math modules make millions of them.
+  sandboxInjectedGlobals: ['Array', 'BigInt', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
   // The same font rule as in metro.config.js.
   moduleNameMapper: { '^#default-font/(.*)$': '@mathjax/mathjax-tex-font/js/$1' },
 };
