@@ -38,5 +38,10 @@ export default [
   }),
   createState('skip', ({ page, t }) => page.getByRole('button', { name: t('placement:skip.action') }).click()),
   createState('result', (context) => answerItems(context, '++++++++-+--')),
+  createState('recommendation-on-map', async (context) => {
+    await answerItems(context, '++++++++-+--');
+    await context.page.evaluate(() => globalThis.sampleServices.clock.advanceTime(1000));
+    await context.page.getByRole('button', { name: context.t('placement:result.openMap') }).click();
+  }),
   createState('result-perfect', (context) => answerItems(context, '++++++++++++')),
 ];

@@ -32,14 +32,19 @@ export default function LevelSection({ level, recommendedSubtopic, recommendedCa
         />
       </Row>
       <Grid minColumnWidth={160} maxColumnCount={3}>
-        {getLevelTopics(level).map((topic) => (
-          <TopicCard
-            key={topic.id}
-            topic={topic}
-            stars={getTopicStars(progress, topic.id)}
-            {...(topic.id === recommendedSubtopic?.topicId && { recommendedSubtopic, ref: recommendedCardRef })}
-          />
-        ))}
+        {getLevelTopics(level).map((topic) => {
+          const cardProps = { topic, stars: getTopicStars(progress, topic.id) };
+          if (topic.id !== recommendedSubtopic?.topicId) return <TopicCard key={topic.id} {...cardProps} />;
+          // A Reanimated component attaches its ref only when it mounts, so the recommended card has its own key.
+          return (
+            <TopicCard
+              key={recommendedSubtopic.id}
+              ref={recommendedCardRef}
+              recommendedSubtopic={recommendedSubtopic}
+              {...cardProps}
+            />
+          );
+        })}
       </Grid>
     </Container>
   );
