@@ -58,6 +58,12 @@ function getBranchArgument(node) {
   return node.radicand ?? node.argument ?? node.body ?? null;
 }
 
+/** Two answers to one exercise share most of their arguments. */
+function getDistinctBranchArguments(trees) {
+  const branchArguments = trees.flatMap((tree) => findNodes(tree, getBranchArgument)).map(getBranchArgument);
+  return Array.from(new Map(branchArguments.map((argument) => [JSON.stringify(argument), argument])).values());
+}
+
 function getRationalPolynomials(node) {
   const value = toExactValue(node);
   const polynomials = value && [value.numerator, value.denominator];
@@ -71,10 +77,9 @@ function getRationalPolynomials(node) {
  * sign. The other variables keep their values from point.
  */
 export function findBreakpoints(trees, variable, point) {
-  const branchArguments = trees
-    .flatMap((tree) => findNodes(tree, getBranchArgument))
-    .map(getBranchArgument)
-    .filter((argument) => getVariableNames(argument).includes(variable));
+  const branchArguments = getDistinctBranchArguments(trees).filter((argument) =>
+    getVariableNames(argument).includes(variable),
+  );
   const breakpoints = branchArguments
     .flatMap((argument) => getRationalPolynomials(argument) ?? [])
     .flatMap((polynomial) => findPolynomialBreakpoints(getNumericCoefficients(polynomial, variable, point)));
