@@ -7,12 +7,14 @@ function queryKey(keyId, t) {
   return screen.queryByRole('button', { name: getKeyLabel(keyId, t) });
 }
 
+function getKeyOnOtherPage(keyId, t) {
+  fireEvent.press(queryKey('more', t) ?? queryKey('back', t));
+  return screen.getByRole('button', { name: getKeyLabel(keyId, t) });
+}
+
 /** Presses the keys keyIds on the rendered keypad, switching pages where a key is not shown. */
 export function pressKeys(keyIds, t) {
-  for (const keyId of keyIds) {
-    if (!queryKey(keyId, t)) fireEvent.press(queryKey('more', t) ?? queryKey('back', t));
-    fireEvent.press(screen.getByRole('button', { name: getKeyLabel(keyId, t) }));
-  }
+  for (const keyId of keyIds) fireEvent.press(queryKey(keyId, t) ?? getKeyOnOtherPage(keyId, t));
 }
 
 /** Types mathString as the answer to item. It does not press Check. */
