@@ -12,7 +12,7 @@ import {
 } from '../toolkit';
 
 // A relation is ax + b (symbol) cx + d with Fraction coefficients. Each move takes one and returns null if it does not
-// apply, or the next relation with the name and values of its sentence and the line that shows the unevaluated work.
+// apply, or the next relation with the name and values of its sentence and a formatter of the unevaluated work.
 
 function formatSide(coefficient, constant, { variable, isConstantFirst }) {
   const terms = [formatScaled(coefficient, variable), constant];
@@ -47,7 +47,7 @@ function collectVariableTerms(relation, makesMistake) {
     next: { ...relation, a: a.add(change), c: createFraction(0) },
     name: 'collectVariableTerms',
     values: { ...values, context },
-    work: formatAddition(relation, formatScaled(change, variable), formatScaled(c.neg(), variable)),
+    formatWork: () => formatAddition(relation, formatScaled(change, variable), formatScaled(c.neg(), variable)),
   };
 }
 
@@ -65,7 +65,7 @@ function moveConstant(relation, makesMistake) {
     next: { ...relation, b: createFraction(0), d: flipsSign ? sum.neg() : sum },
     name: 'moveConstant',
     values,
-    work: formatAddition(relation, b.neg(), change),
+    formatWork: () => formatAddition(relation, b.neg(), change),
   };
 }
 
@@ -103,9 +103,10 @@ function removeCoefficient(relation, makesMistake) {
     next: { ...relation, a: createFraction(1), d: flipsSign ? value.neg() : value, symbol: nextSymbol },
     name: isInteger(a) ? 'divide' : 'multiplyByReciprocal',
     values: { coefficient: a, reciprocal: a.inverse(), variable, context: reverses ? 'reverse' : undefined },
-    work: subtracts
-      ? formatMath`${variable} ${nextSymbol} ${formatValue(d)} - ${formatOperand(a)}`
-      : formatDivision(relation, divisor, nextSymbol),
+    formatWork: () =>
+      subtracts
+        ? formatMath`${variable} ${nextSymbol} ${formatValue(d)} - ${formatOperand(a)}`
+        : formatDivision(relation, divisor, nextSymbol),
   };
 }
 
@@ -140,9 +141,10 @@ export function solveLinear(definition, makesMistake) {
     if (!move) return [];
     relation = move.next;
     const name = `linear:steps.${move.name}`;
-    if (!relation.isDetailed || !move.work) return [createEquivalentStep(name, formatRelation(relation), move.values)];
+    if (!relation.isDetailed || !move.formatWork)
+      return [createEquivalentStep(name, formatRelation(relation), move.values)];
     return [
-      createEquivalentStep(name, move.work, move.values),
+      createEquivalentStep(name, move.formatWork(), move.values),
       createEquivalentStep('linear:steps.simplify', formatRelation(relation)),
     ];
   });
