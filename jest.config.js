@@ -38,6 +38,7 @@ module.exports = {
   testTimeout: 120_000,
   // Jest's default leaves one core idle, which doubles the time on two cores.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/support/SweepFirstSequencer.js',
   projects: [
     unitProject,
     createPlatformProject('ios', IOS_DIRECTORIES),
